@@ -1,0 +1,17 @@
+import { initializeApp } from 'firebase-admin/app';
+import { defineString } from 'firebase-functions/params';
+import { setGlobalOptions } from 'firebase-functions/v2/options';
+
+import { createFunctions } from './src/create-functions.js';
+import { createFirebaseDependencies } from './src/shared/firebase-dependencies.js';
+
+const region = defineString('FUNCTIONS_REGION', {
+  description: 'The region to run in, such as europe-west2. The app is built with the same value.',
+});
+
+setGlobalOptions({ region });
+
+// The name of this export prefixes each deployed name, as in "study-savePlan".
+export const study = createFunctions({
+  ...createFirebaseDependencies(initializeApp()),
+});
