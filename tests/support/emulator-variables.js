@@ -1,0 +1,3 @@
+import { ENVIRONMENTS, getEmulatorVariables } from '../../dev/environments';
+
+Object.assign(process.env, getEmulatorVariables(ENVIRONMENTS.test));
