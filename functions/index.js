@@ -3,6 +3,7 @@ import { defineString } from 'firebase-functions/params';
 import { setGlobalOptions } from 'firebase-functions/v2/options';
 
 import { createFunctions } from './src/create-functions.js';
+import { createS3UrlSigner } from './src/media/s3-url-signer.js';
 import { createFirebaseDependencies } from './src/shared/firebase-dependencies.js';
 
 const region = defineString('FUNCTIONS_REGION', {
@@ -14,4 +15,5 @@ setGlobalOptions({ region });
 // The name of this export prefixes each deployed name, as in "study-savePlan".
 export const study = createFunctions({
   ...createFirebaseDependencies(initializeApp()),
+  urlSigner: createS3UrlSigner(process.env),
 });

@@ -1,6 +1,7 @@
 import { initializeApp } from 'firebase-admin/app';
 
 import { createFirebaseDependencies } from '../../functions/src/shared/firebase-dependencies.js';
+import { createFakeUrlSigner } from '../media-server/fake-url-signer.js';
 
 /** Returns the handlers' dependencies for the emulators. Refuses any project that could be a real study. */
 export function createDevDependencies(projectId = process.env.GCLOUD_PROJECT) {
@@ -10,5 +11,6 @@ export function createDevDependencies(projectId = process.env.GCLOUD_PROJECT) {
 
   return {
     ...createFirebaseDependencies(initializeApp({ projectId })),
+    urlSigner: createFakeUrlSigner(process.env.FAKE_MEDIA_STORE_URL),
   };
 }

@@ -1,0 +1,39 @@
+import { AwsV4Signer } from 'aws4fetch';
+
+import { createRefusal } from '../shared/refusals.js';
+
+const REQUIRED_SETTINGS = ['MEDIA_BUCKET_URL', 'MEDIA_REGION', 'MEDIA_ACCESS_KEY_ID', 'MEDIA_SECRET_ACCESS_KEY'];
+
+function requireSettings(settings) {
+  const missingSettings = REQUIRED_SETTINGS.filter((name) => !settings[name]).join(', ');
+
+  if (missingSettings) {
+    const message = `Object store settings are missing: ${missingSettings}.`;
+
+    throw createRefusal('failed-precondition', message, 'media.notConfigured', { missingSettings });
+  }
+}
+
+/** Signs URLs for an S3-protocol bucket. Settings are checked at each use, so the functions deploy without them. */
+export const createS3UrlSigner = (settings) => ({
+  /** The store accepts the URL only with this method and these header values. */
+  async signUrl({ method, key, headers, lifetimeSec }) {
+    requireSettings(settings);
+
+    const signer = new AwsV4Signer({
+      accessKeyId: settings.MEDIA_ACCESS_KEY_ID,
+      // Without allHeaders, aws4fetch leaves Content-Type and Content-Length out of the signature.
+      allHeaders: true,
+      headers,
+      method,
+      region: settings.MEDIA_REGION,
+      secretAccessKey: settings.MEDIA_SECRET_ACCESS_KEY,
+      service: 's3',
+      signQuery: true,
+      url: `${settings.MEDIA_BUCKET_URL.replace(/\/$/, '')}/${key}?X-Amz-Expires=${lifetimeSec}`,
+    });
+    const { url } = await signer.sign();
+
+    return url.href;
+  },
+});

@@ -1,0 +1,6 @@
+module.exports = {
+  rootDir: '../..',
+  testEnvironment: 'node',
+  testMatch: ['<rootDir>/tests/media-store/*.test.js'],
+  testTimeout: 60000,
+};
