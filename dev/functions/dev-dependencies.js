@@ -4,13 +4,15 @@ import { createFirebaseDependencies } from '../../functions/src/shared/firebase-
 import { createFakeUrlSigner } from '../media-server/fake-url-signer.js';
 
 /** Returns the handlers' dependencies for the emulators. Refuses any project that could be a real study. */
-export function createDevDependencies(projectId = process.env.GCLOUD_PROJECT) {
+export function createDevDependencies(app = initializeApp({ projectId: process.env.GCLOUD_PROJECT })) {
+  const { projectId } = app.options;
+
   if (!projectId?.startsWith('demo-')) {
-    throw new Error(`GCLOUD_PROJECT must start with "demo-", but is "${projectId}".`);
+    throw new Error(`The project id (GCLOUD_PROJECT) must start with "demo-", but is "${projectId}".`);
   }
 
   return {
-    ...createFirebaseDependencies(initializeApp({ projectId })),
+    ...createFirebaseDependencies(app),
     urlSigner: createFakeUrlSigner(process.env.FAKE_MEDIA_STORE_URL),
   };
 }

@@ -1,0 +1,14 @@
+import { planContentSchema } from '@bendwell/domain/plans';
+
+import { importCollection } from './import-collection.js';
+import { readContentList } from './read-content-list.js';
+
+export async function importPlanTemplates({ database }, contentDirectory) {
+  const templates = await readContentList(contentDirectory, 'plan-templates.json');
+
+  return importCollection(database, 'planTemplates', templates, (template, sortIndex) => ({
+    name: template.name,
+    sortIndex,
+    ...planContentSchema.parse(template),
+  }));
+}
