@@ -1,0 +1,34 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { createCrashReporter } from '@/adapters/crash-reporter';
+import { DateTimePicker } from '@/adapters/date-time-picker';
+import { fileSystem } from '@/adapters/file-system';
+import { mediaPicker } from '@/adapters/media-picker';
+import { createNetworkMonitor } from '@/adapters/network-monitor';
+import { createPermissions } from '@/adapters/permissions';
+import { shareSheet } from '@/adapters/share-sheet';
+import { speechSynthesizer } from '@/adapters/speech-synthesizer';
+import { createMediaStore } from '@/media/media-store';
+
+const clock = { getTime: () => Date.now() };
+
+/** Returns the services of a phone. Without sentryDsn, crash reporting is off. */
+export function createNativeServices({ firebase, sentryDsn }) {
+  // Created first, so that it reports a failure to create any other service.
+  const crashReporter = createCrashReporter({ dsn: sentryDsn });
+
+  return {
+    clock,
+    crashReporter,
+    DateTimePicker,
+    fileSystem,
+    firebase,
+    keyValueStorage: AsyncStorage,
+    mediaPicker,
+    mediaStore: createMediaStore({ clock, fileSystem, firebase }),
+    networkMonitor: createNetworkMonitor(),
+    permissions: createPermissions(),
+    shareSheet,
+    speechSynthesizer,
+  };
+}
