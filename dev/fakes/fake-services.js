@@ -2,18 +2,24 @@ import { createFakeClock } from './fake-clock';
 import { createFakeCrashReporter } from './fake-crash-reporter';
 import { FakeDateTimePicker } from './fake-date-time-picker';
 import { createFakeKeyValueStorage } from './fake-key-value-storage';
+import { createFakeMediaServices } from './fake-media-services';
 import { createFakeNetworkMonitor } from './fake-network-monitor';
 import { createFakeShareSheet } from './fake-share-sheet';
 import { createFakeSpeechSynthesizer } from './fake-speech-synthesizer';
 
-/** Returns the services of one simulated phone, for Jest and the browser preview. */
-export const createFakeServices = ({ firebase }) => ({
-  clock: createFakeClock(),
-  crashReporter: createFakeCrashReporter(),
-  DateTimePicker: FakeDateTimePicker,
-  firebase,
-  keyValueStorage: createFakeKeyValueStorage(),
-  networkMonitor: createFakeNetworkMonitor(),
-  shareSheet: createFakeShareSheet(),
-  speechSynthesizer: createFakeSpeechSynthesizer(),
-});
+/** Returns the services of one simulated phone. fileBackend is the Node one in Jest and the browser one in the preview. */
+export function createFakeServices({ fileBackend, firebase, networkMonitor = createFakeNetworkMonitor() }) {
+  const clock = createFakeClock();
+
+  return {
+    ...createFakeMediaServices({ clock, fileBackend, firebase, networkMonitor }),
+    clock,
+    crashReporter: createFakeCrashReporter(),
+    DateTimePicker: FakeDateTimePicker,
+    firebase,
+    keyValueStorage: createFakeKeyValueStorage(),
+    networkMonitor,
+    shareSheet: createFakeShareSheet(),
+    speechSynthesizer: createFakeSpeechSynthesizer(),
+  };
+}
