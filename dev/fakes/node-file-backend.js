@@ -6,15 +6,13 @@ import { AppError } from '@/errors/app-error';
 const STORAGE_URI = 'file:///app-storage/';
 const SAMPLE_DIRECTORY = 'dev/preview/public/samples';
 
-// Node has no XMLHttpRequest, so progress is reported once, at half of the body, while the request is pending.
-function sendUploadRequest({ url, headers, body }, reportProgress) {
+// Node has no XMLHttpRequest, and fetch reports no upload progress.
+function sendUploadRequest({ url, headers, body }) {
   const controller = new AbortController();
   const promise = fetch(url, { method: 'PUT', headers, body, signal: controller.signal }).then(
     (response) => response.status,
     () => Promise.reject(new AppError('network', 'The upload request failed')),
   );
-
-  reportProgress(body.size / 2, body.size);
 
   return { promise, abort: () => controller.abort() };
 }

@@ -73,6 +73,15 @@ it('applies a mode to one device alone', async () => {
   expect(await downloadVideo(recipient)).toMatchObject({ size: video.size });
 });
 
+it('cancels a slow upload that is in progress', async () => {
+  const controller = new AbortController();
+
+  sender.mediaStore.setMode('slow');
+  const upload = sender.mediaStore.put(video, key, { onProgress: () => controller.abort(), signal: controller.signal });
+
+  await expect(upload).rejects.toMatchObject({ code: 'cancelled' });
+});
+
 it('fails a slow download when the connection drops', async () => {
   await sender.mediaStore.put(video, key);
   recipient.mediaStore.setMode('slow');
