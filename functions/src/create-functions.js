@@ -1,4 +1,6 @@
 import { createAccountFunctions } from './accounts/index.js';
+import { createAuditFunctions } from './audit/index.js';
+import { createExportFunctions } from './export/index.js';
 import { createFlagFunctions } from './flags/index.js';
 import { createMediaFunctions } from './media/index.js';
 import { createParticipantFunctions } from './participants/index.js';
@@ -9,9 +11,11 @@ import { createStaffFunctions } from './staff/index.js';
 /** Returns every Cloud Function by name. The entry point supplies `dependencies`, which each handler receives. */
 export const createFunctions = (dependencies) => ({
   ...createAccountFunctions(dependencies),
+  ...createAuditFunctions(dependencies),
+  ...createExportFunctions(dependencies),
   ...createFlagFunctions(dependencies),
-  ...createParticipantFunctions(dependencies),
   ...createMediaFunctions(dependencies),
+  ...createParticipantFunctions(dependencies),
   ...createPlanFunctions(dependencies),
   ...createSettingsFunctions(dependencies),
   ...createStaffFunctions(dependencies),

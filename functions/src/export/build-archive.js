@@ -1,0 +1,55 @@
+import { stringify } from 'csv-stringify/sync';
+import { strToU8, Zip, ZipDeflate } from 'fflate';
+import { Buffer } from 'node:buffer';
+
+import { RECORD_ID_COLUMN } from './columns.js';
+import { buildDataDictionary } from './data-dictionary.js';
+import { readPatientData } from './read-patient-data.js';
+import { TABLES } from './tables/index.js';
+
+const getColumns = (table) => [RECORD_ID_COLUMN, ...table.columns];
+
+const encodeRows = (rows) =>
+  strToU8(stringify(rows, { cast: { boolean: (value) => (value ? '1' : '0') }, escape_formulas: true }));
+
+function addCsvFile(zip, name, firstRows) {
+  const file = new ZipDeflate(`${name}.csv`);
+
+  zip.add(file);
+  file.push(encodeRows(firstRows));
+
+  return file;
+}
+
+function buildRows(table, patientData) {
+  const columns = getColumns(table);
+
+  return table
+    .listRecords(patientData)
+    .map((record) => columns.map((column) => column.getValue(record, patientData.patient)));
+}
+
+/** Returns the zip's bytes. Memory holds one patient's documents at a time, and the compressed output. */
+export async function buildArchive(database, patients) {
+  const chunks = [];
+  const zip = new Zip((error, chunk) => {
+    if (error) {
+      throw error;
+    }
+
+    chunks.push(chunk);
+  });
+  const dictionaryFile = addCsvFile(zip, 'data_dictionary', buildDataDictionary(TABLES));
+  const tableFiles = TABLES.map((table) => addCsvFile(zip, table.name, [getColumns(table).map(({ name }) => name)]));
+
+  for (const patient of patients) {
+    const patientData = await readPatientData(database, patient);
+
+    TABLES.forEach((table, index) => tableFiles[index].push(encodeRows(buildRows(table, patientData))));
+  }
+
+  [dictionaryFile, ...tableFiles].forEach((file) => file.push(new Uint8Array(), true));
+  zip.end();
+
+  return Buffer.concat(chunks);
+}
