@@ -1,0 +1,21 @@
+import { AccountControls } from './account-controls';
+import { ClockControls } from './clock-controls';
+import { ConnectionControls } from './connection-controls';
+import { DeviceControls } from './device-controls';
+import { MediaPickerControls, MediaStoreControls } from './media-controls';
+import { PermissionControls } from './permission-controls';
+import { ShareControls } from './share-controls';
+import { SpeechControls } from './speech-controls';
+
+/** In display order. Each is a React DOM component whose props are the result of createPreview. */
+export const CONTROL_GROUPS = [
+  AccountControls,
+  ConnectionControls,
+  DeviceControls,
+  ClockControls,
+  SpeechControls,
+  ShareControls,
+  MediaStoreControls,
+  MediaPickerControls,
+  PermissionControls,
+];
