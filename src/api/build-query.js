@@ -5,7 +5,11 @@ import { encodeValue } from '@bendwell/domain/documents';
  * { collection | collectionGroup, where: [[field, operator, value]], orderBy: [[field, direction]], startAfter, limit }.
  * startAfter has one value for each orderBy field. The field "__name__" is the document id.
  */
-export function buildQuery(sdk, firestore, { collection, collectionGroup, where = [], orderBy = [], startAfter, limit }) {
+export function buildQuery(
+  sdk,
+  firestore,
+  { collection, collectionGroup, where = [], orderBy = [], startAfter, limit },
+) {
   const source = collection ? sdk.collection(firestore, collection) : sdk.collectionGroup(firestore, collectionGroup);
   const constraints = [
     ...where.map(([field, operator, value]) => sdk.where(field, operator, encodeValue(field, value))),

@@ -9,7 +9,8 @@ export const encodeValue = (fieldName, value) =>
 
 export const encodeFields = (fields) => mapFields(fields, encodeValue);
 
-const decodeValue = (fieldName, value) => (typeof value?.toMillis === 'function' ? Math.floor(value.toMillis()) : value);
+const decodeValue = (fieldName, value) =>
+  typeof value?.toMillis === 'function' ? Math.floor(value.toMillis()) : value;
 
 /** Returns the fields and id of a client or Admin SDK snapshot, or null when the document does not exist. */
 export function decodeSnapshot(snapshot) {

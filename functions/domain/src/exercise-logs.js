@@ -19,6 +19,12 @@ function replaceItem(log, item, { isDone, setsDone }) {
   };
 }
 
+export const getItemProgress = (log, item) => ({ isDone: isItemDone(log, item), setsDone: getSetsDone(log, item) });
+
+/** progressByItemId maps an item id to a getItemProgress result. Other items keep their progress. */
+export const applyItemProgress = (log, progressByItemId) =>
+  Object.entries(progressByItemId).reduce((nextLog, [id, progress]) => replaceItem(nextLog, { id }, progress), log);
+
 /** Marking an item done fills in the day's full count, and clearing the mark removes its sets. */
 export const setItemDone = (log, item, isDone) =>
   replaceItem(log, item, { isDone, setsDone: isDone ? Math.max(getDailySetCount(item), getSetsDone(log, item)) : 0 });

@@ -18,7 +18,9 @@ export const isHighPain = (pain) => pain >= HIGH_PAIN_THRESHOLD;
 
 /** Returns { date: pain } for each high entry that is unreviewed, or was edited upwards after its review. */
 export function findUnreviewedPain(entries, reviewedPainByDate) {
-  const unreviewedEntries = entries.filter(({ date, pain }) => isHighPain(pain) && pain > (reviewedPainByDate[date] ?? 0));
+  const unreviewedEntries = entries.filter(
+    ({ date, pain }) => isHighPain(pain) && pain > (reviewedPainByDate[date] ?? 0),
+  );
 
   return Object.fromEntries(unreviewedEntries.map(({ date, pain }) => [date, pain]));
 }

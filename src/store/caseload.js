@@ -1,0 +1,55 @@
+import { isReadOnly } from '@bendwell/domain/patients';
+import { createSelector } from '@reduxjs/toolkit';
+
+import { selectPatients, selectSummariesById } from '@/store/patients-slice';
+
+// A patient and their summary arrive on separate listeners.
+const EMPTY_SUMMARY = {
+  activePlanVersion: null,
+  isDiaryMissed: false,
+  lastDiaryDate: null,
+  latestPain: null,
+  unreviewedPainByDate: {},
+};
+
+const PRIORITY_PREDICATES = [
+  (row) => row.hasHighPain,
+  (row) => row.isDiaryMissed,
+  (row) => row.unreadCount > 0,
+  (row) => row.needsPlan,
+  (row) => !isReadOnly(row.patient),
+];
+
+const nameCollator = new Intl.Collator();
+
+export function createCaseloadRow(patient, summary = EMPTY_SUMMARY, unreadCount = 0) {
+  const isActive = !isReadOnly(patient);
+  const hasHighPain = isActive && Object.keys(summary.unreviewedPainByDate).length > 0;
+  const isDiaryMissed = isActive && summary.isDiaryMissed;
+
+  return {
+    id: patient.id,
+    patient,
+    summary,
+    unreadCount,
+    hasHighPain,
+    isDiaryMissed,
+    isFlagged: hasHighPain || isDiaryMissed,
+    needsPlan: isActive && summary.activePlanVersion === 0,
+  };
+}
+
+function compareByPriority(first, second) {
+  const decidingPredicate = PRIORITY_PREDICATES.find((predicate) => predicate(first) !== predicate(second));
+
+  if (!decidingPredicate) {
+    return nameCollator.compare(first.patient.displayName, second.patient.displayName);
+  }
+
+  return decidingPredicate(first) ? -1 : 1;
+}
+
+/** A row for each of the provider's patients, most urgent first. */
+export const selectCaseload = createSelector([selectPatients, selectSummariesById], (patients, summariesById) =>
+  patients.map((patient) => createCaseloadRow(patient, summariesById[patient.id])).sort(compareByPriority),
+);

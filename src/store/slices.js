@@ -1,0 +1,26 @@
+import { connectionSlice } from '@/store/connection-slice';
+import { diaryRecords } from '@/store/diary-slice';
+import { draftsSlice } from '@/store/drafts-slice';
+import { exerciseLogRecords } from '@/store/exercise-logs-slice';
+import { exercisesSlice } from '@/store/exercises-slice';
+import { outboxSlice } from '@/store/outbox-slice';
+import { patientsSlice } from '@/store/patients-slice';
+import { planRecords } from '@/store/plans-slice';
+import { sessionSlice } from '@/store/session-slice';
+import { studySlice } from '@/store/study-slice';
+
+/** Persisted, and reset when the session ends. */
+export const ACCOUNT_SLICES = [
+  diaryRecords.slice,
+  exerciseLogRecords.slice,
+  exercisesSlice,
+  patientsSlice,
+  planRecords.slice,
+  sessionSlice,
+  studySlice,
+];
+
+/** Persisted, and kept after sign-out. Whatever belongs to a user in these carries that user's id. */
+export const DEVICE_SLICES = [draftsSlice, outboxSlice];
+
+export const UNPERSISTED_SLICES = [connectionSlice];

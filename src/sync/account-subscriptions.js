@@ -1,0 +1,35 @@
+import {
+  createCaseloadSubscriptions,
+  createDiarySubscriptions,
+  createOwnPatientSubscription,
+  createPlansSubscription,
+  EXERCISES_SUBSCRIPTION,
+  STUDY_SETTINGS_SUBSCRIPTION,
+} from '@/sync/subscriptions';
+
+const createFamilySubscriptions = (user) => [
+  STUDY_SETTINGS_SUBSCRIPTION,
+  EXERCISES_SUBSCRIPTION,
+  createOwnPatientSubscription(user.patientId),
+  createPlansSubscription(user.patientId),
+];
+
+const createPatientSubscriptions = (user) => [
+  ...createFamilySubscriptions(user),
+  ...createDiarySubscriptions(user.patientId),
+];
+
+const createProviderSubscriptions = (user) => [
+  STUDY_SETTINGS_SUBSCRIPTION,
+  EXERCISES_SUBSCRIPTION,
+  ...createCaseloadSubscriptions(user.id),
+];
+
+const FACTORIES_BY_ROLE = {
+  family: createFamilySubscriptions,
+  patient: createPatientSubscriptions,
+  provider: createProviderSubscriptions,
+};
+
+/** The subscriptions that stay open for as long as `user` is signed in. */
+export const createAccountSubscriptions = (user) => FACTORIES_BY_ROLE[user.role](user);

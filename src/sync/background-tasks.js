@@ -1,0 +1,17 @@
+import { startConnectivitySync } from '@/sync/connectivity-sync';
+import { startOutboxRunner } from '@/sync/outbox-runner';
+import { OUTBOX_SENDERS } from '@/sync/outbox-senders';
+import { startSessionSync } from '@/sync/session-sync';
+
+// Each takes { services, store } and returns a function that stops it.
+const BACKGROUND_TASKS = [
+  startConnectivitySync,
+  startSessionSync,
+  (context) => startOutboxRunner(context, OUTBOX_SENDERS),
+];
+
+export function startBackgroundTasks(context) {
+  const stopFunctions = BACKGROUND_TASKS.map((startTask) => startTask(context));
+
+  return () => stopFunctions.forEach((stopTask) => stopTask());
+}

@@ -1,0 +1,1 @@
+export const indexById = (documents) => Object.fromEntries(documents.map((item) => [item.id, item]));
