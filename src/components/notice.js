@@ -1,0 +1,48 @@
+import { StyleSheet } from 'react-native';
+
+import { Icon } from '@/components/icon';
+import { Column, Row } from '@/components/layout';
+import { Text } from '@/components/text';
+import { getErrorMessage } from '@/errors/get-error-message';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { RADII, SPACING, TONES, useColors } from '@/theme';
+
+/** `children` go under the message, for an action. */
+export function Notice({ children, icon = 'information-outline', message, style, title, tone = 'accent', ...props }) {
+  const colors = useColors();
+  const { background, color } = TONES[tone];
+
+  return (
+    <Row align="flex-start" gap="sm" style={[styles.notice, { backgroundColor: colors[background] }, style]} {...props}>
+      <Icon color={color} name={icon} />
+      <Column flex={1} gap="xs">
+        <Column>
+          {title ? (
+            <Text color={color} variant="bodyBold">
+              {title}
+            </Text>
+          ) : null}
+          {message ? <Text>{message}</Text> : null}
+        </Column>
+        {children}
+      </Column>
+    </Row>
+  );
+}
+
+/** Shows and announces `error`, or nothing when it is null. */
+export function ErrorNotice({ children, error, title }) {
+  const message = error ? getErrorMessage(error) : null;
+
+  useAnnouncement(message);
+
+  return message ? (
+    <Notice icon="alert-circle" message={message} role="alert" title={title} tone="danger">
+      {children}
+    </Notice>
+  ) : null;
+}
+
+const styles = StyleSheet.create({
+  notice: { borderRadius: RADII.button, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
+});

@@ -1,0 +1,29 @@
+import { DAY_MS, MINUTE_MS } from '@bendwell/domain/time';
+import { useEffect, useState } from 'react';
+
+import { useServices } from '@/services/services-context';
+import { subscribeToForeground } from '@/utils/subscribe-to-foreground';
+
+const getNextMinute = (now) => now - (now % MINUTE_MS) + MINUTE_MS;
+
+/** Returns the time in epoch ms, and re-renders at getNextDeadline(now) and on return to the foreground. */
+export function useCurrentTime(getNextDeadline = getNextMinute) {
+  const { clock } = useServices();
+  const [now, setNow] = useState(clock.getTime);
+  const deadline = getNextDeadline(now);
+
+  useEffect(() => {
+    const readClock = () => setNow(clock.getTime());
+    // setTimeout overflows at about 25 days.
+    const delayMs = deadline > now ? Math.min(deadline - clock.getTime(), DAY_MS) : DAY_MS;
+    const timer = setTimeout(readClock, Math.max(delayMs, 1));
+    const unsubscribe = subscribeToForeground(readClock);
+
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
+  }, [clock, deadline, now]);
+
+  return now;
+}
