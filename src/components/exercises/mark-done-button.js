@@ -1,0 +1,34 @@
+import { setItemDone } from '@bendwell/domain/exercise-logs';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import { Button } from '@/components/button';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { saveExerciseLog } from '@/store/exercise-logs-slice';
+import { useErrorToast, useToast } from '@/toast/toast-provider';
+
+export function MarkDoneButton({ date, isDone, item }) {
+  const { t } = useTranslation('exercises');
+  const dispatch = useDispatch();
+  const showToast = useToast();
+  const showError = useErrorToast();
+  const title = t(isDone ? 'markNotDone' : 'markDone');
+
+  async function toggleDone() {
+    await dispatch(saveExerciseLog(date, (log) => setItemDone(log, item, !isDone)));
+    showToast(t(isDone ? 'markedNotDone' : 'markedDone', { name: item.name }));
+  }
+
+  const { run } = useAsyncAction(toggleDone, { onError: showError });
+
+  return (
+    <Button
+      aria-label={`${title}: ${item.name}`}
+      icon={isDone ? 'undo' : 'check'}
+      size="small"
+      title={title}
+      variant={isDone ? 'clear' : 'tonal'}
+      onPress={run}
+    />
+  );
+}

@@ -1,0 +1,81 @@
+import { addDays, DATE_FORMAT } from '@bendwell/domain/time';
+import moment from 'moment';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { Icon } from '@/components/icon';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { useDayPlan } from '@/hooks/use-day-plan';
+import { makeStyles, MIN_TARGET_SIZE, RADII, SPACING } from '@/theme';
+import { formatDate } from '@/utils/format-dates';
+
+const ICONS_BY_PROGRESS = { all: 'check-circle', none: 'circle-outline', some: 'circle-slice-3' };
+
+export function WeekSelector({ patientId, selectedDate, today, onSelect }) {
+  const styles = useStyles();
+  const monday = moment(today).startOf('isoWeek').format(DATE_FORMAT);
+  const dates = Array.from({ length: 7 }, (_, index) => addDays(monday, index));
+
+  return (
+    <ScrollView contentContainerStyle={styles.week} horizontal role="tablist" showsHorizontalScrollIndicator={false}>
+      {dates.map((date) => (
+        <DayCell
+          key={date}
+          date={date}
+          isSelected={date === selectedDate}
+          isToday={date === today}
+          patientId={patientId}
+          onPress={() => onSelect(date)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+function DayCell({ date, isSelected, isToday, patientId, onPress }) {
+  const { t } = useTranslation('exercises');
+  const styles = useStyles();
+  const progress = getDayProgress(useDayPlan(patientId, date));
+  const color = isSelected ? 'header' : 'onHeader';
+
+  return (
+    <Touchable
+      aria-label={`${formatDate(date, 'weekdayDayMonthLong')}, ${t(`dayProgress.${progress}`)}`}
+      aria-selected={isSelected}
+      role="tab"
+      style={[styles.cell, isSelected && styles.selectedCell]}
+      onPress={onPress}
+    >
+      <Text color={isSelected ? 'header' : 'onHeaderSecondary'} maxFontSizeMultiplier={1.2} variant="caption">
+        {isToday ? t('dates.today') : formatDate(date, 'weekday')}
+      </Text>
+      <Text color={color} maxFontSizeMultiplier={1.3} variant="title3">
+        {formatDate(date, 'day')}
+      </Text>
+      <Icon color={color} name={ICONS_BY_PROGRESS[progress]} size={16} />
+    </Touchable>
+  );
+}
+
+function getDayProgress({ items, log, nextItem }) {
+  if (items.length > 0 && !nextItem) {
+    return 'all';
+  }
+
+  return Object.keys(log.setsDoneByItemId).length > 0 ? 'some' : 'none';
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  cell: {
+    alignItems: 'center',
+    borderRadius: RADII.button,
+    flex: 1,
+    gap: 1,
+    justifyContent: 'center',
+    minHeight: 76,
+    minWidth: MIN_TARGET_SIZE,
+  },
+  selectedCell: { backgroundColor: colors.onHeader },
+  week: { flexGrow: 1, paddingBottom: SPACING.sm, paddingHorizontal: SPACING.sm },
+}));

@@ -1,0 +1,99 @@
+import { countDaysBetween } from '@bendwell/domain/time';
+import { useNavigation } from '@react-navigation/native';
+import { Trans, useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { Button } from '@/components/button';
+import { CircularProgress } from '@/components/circular-progress';
+import { Hero } from '@/components/hero';
+import { Column, Row } from '@/components/layout';
+import { SettingsButton, SyncMarker } from '@/components/screen-header';
+import { Text } from '@/components/text';
+import { useDayPlan } from '@/hooks/use-day-plan';
+import { ROUTES } from '@/navigation/routes';
+import { selectCanRecord } from '@/store/patients-slice';
+import { formatSets } from '@/utils/format-prescription';
+import { getFirstName } from '@/utils/names';
+
+export function HomeHero({ isSyncing, patient, today, user }) {
+  const { t } = useTranslation('home');
+  const navigation = useNavigation();
+  const canRecord = useSelector(selectCanRecord);
+  const dayPlan = useDayPlan(patient.id, today);
+  const hasPlan = dayPlan.items.length > 0;
+  const values = { context: user.role, name: getFirstName(patient.displayName) };
+
+  return (
+    <Hero>
+      <Row gap="xs">
+        <Column flex={1}>
+          <Text color="onHeader" maxFontSizeMultiplier={1.5} role="heading" variant="title1">
+            {t('greeting', { name: getFirstName(user.displayName) })}
+          </Text>
+          {user.role === 'family' ? (
+            <Text color="onHeaderSecondary">{t('supporting', { name: patient.displayName })}</Text>
+          ) : null}
+          <SurgeryDayText dayCount={countDaysBetween(patient.surgeryDate, today)} role={user.role} />
+        </Column>
+        <SyncMarker isSyncing={isSyncing} />
+        <SettingsButton />
+      </Row>
+      {hasPlan && canRecord ? <DayProgress {...dayPlan} /> : null}
+      {hasPlan ? (
+        <Button
+          icon="play"
+          title={t(canRecord && dayPlan.nextItem ? 'startExercises' : 'seeExercises', values)}
+          variant="inverse"
+          onPress={() => navigation.navigate(ROUTES.exercises)}
+        />
+      ) : null}
+    </Hero>
+  );
+}
+
+function SurgeryDayText({ dayCount, role }) {
+  return (
+    <Text color="onHeaderSecondary">
+      <Trans
+        components={{ bold: <Text color="onHeader" variant="bodyBold" /> }}
+        context={role}
+        count={Math.abs(dayCount)}
+        i18nKey={dayCount > 0 ? 'afterSurgery' : 'beforeSurgery'}
+        ns="home"
+      />
+    </Text>
+  );
+}
+
+function DayProgress({ doneCount, items, nextItem }) {
+  const { t } = useTranslation('home');
+
+  return (
+    <Row gap="lg" wrap>
+      <CircularProgress
+        label={t('ring.label', { doneCount, count: items.length })}
+        progress={doneCount / items.length}
+        size={148}
+        strokeWidth={13}
+      >
+        <Text color="onHeader" maxFontSizeMultiplier={1} variant={items.length < 10 ? 'metric' : 'title1'}>
+          {doneCount}
+          <Text color="onHeader" maxFontSizeMultiplier={1} variant="title3">{` ${t('ring.of')} `}</Text>
+          {items.length}
+        </Text>
+        <Text color="onHeaderSecondary" maxFontSizeMultiplier={1.2} variant="detail">
+          {t('ring.doneToday')}
+        </Text>
+      </CircularProgress>
+      <Column basis={110} gap="xxs">
+        <Text color="onHeaderSecondary" variant="detail">
+          {t(nextItem ? 'nextExercise' : 'todayExercises')}
+        </Text>
+        <Text color="onHeader" maxFontSizeMultiplier={1.3} variant="title2">
+          {nextItem ? nextItem.name : t('allDone')}
+        </Text>
+        <Text color="onHeaderSecondary">{nextItem ? formatSets(nextItem) : t('allDoneDetail')}</Text>
+      </Column>
+    </Row>
+  );
+}

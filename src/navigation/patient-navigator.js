@@ -1,0 +1,40 @@
+import { useSelector } from 'react-redux';
+
+import { useSubscriptions } from '@/hooks/use-subscriptions';
+import { PatientTabs } from '@/navigation/patient-tabs';
+import { ROUTES } from '@/navigation/routes';
+import { ScreenStack, Stack } from '@/navigation/screen-stack';
+import { AccountLoadingScreen } from '@/screens/auth/account-loading-screen';
+import { DiaryHistoryScreen } from '@/screens/diary/diary-history-screen';
+import { DiarySavedScreen } from '@/screens/diary/diary-saved-screen';
+import { DiaryScreen } from '@/screens/diary/diary-screen';
+import { HelpScreen } from '@/screens/help/help-screen';
+import { SettingsScreen } from '@/screens/settings/settings-screen';
+import { selectOwnPatient } from '@/store/patients-slice';
+import { createAccountSubscriptions } from '@/sync/account-subscriptions';
+
+/** The screens of a patient and of their family. */
+export function PatientNavigator({ user }) {
+  const hasPatient = useSelector((state) => selectOwnPatient(state) !== null);
+
+  useSubscriptions(createAccountSubscriptions(user));
+
+  if (!hasPatient) {
+    return (
+      <ScreenStack>
+        <Stack.Screen component={AccountLoadingScreen} name={ROUTES.accountLoading} />
+      </ScreenStack>
+    );
+  }
+
+  return (
+    <ScreenStack>
+      <Stack.Screen component={PatientTabs} name={ROUTES.tabs} />
+      <Stack.Screen component={SettingsScreen} name={ROUTES.settings} />
+      <Stack.Screen component={HelpScreen} name={ROUTES.help} />
+      <Stack.Screen component={DiaryScreen} name={ROUTES.diary} options={{ gestureEnabled: false }} />
+      <Stack.Screen component={DiarySavedScreen} name={ROUTES.diarySaved} />
+      <Stack.Screen component={DiaryHistoryScreen} name={ROUTES.diaryHistory} />
+    </ScreenStack>
+  );
+}

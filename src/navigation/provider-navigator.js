@@ -1,0 +1,27 @@
+import { useSubscriptions } from '@/hooks/use-subscriptions';
+import { ProviderTabs } from '@/navigation/provider-tabs';
+import { ROUTES } from '@/navigation/routes';
+import { ScreenStack, Stack } from '@/navigation/screen-stack';
+import { PatientDetailScreen } from '@/screens/patients/patient-detail-screen';
+import { PatientDiaryEntryScreen } from '@/screens/patients/patient-diary-entry-screen';
+import { ExercisePickerScreen } from '@/screens/plan/exercise-picker-screen';
+import { PlanEditorScreen } from '@/screens/plan/plan-editor-screen';
+import { PlanVersionScreen } from '@/screens/plan/plan-version-screen';
+import { SettingsScreen } from '@/screens/settings/settings-screen';
+import { createAccountSubscriptions } from '@/sync/account-subscriptions';
+
+export function ProviderNavigator({ user }) {
+  useSubscriptions(createAccountSubscriptions(user));
+
+  return (
+    <ScreenStack>
+      <Stack.Screen component={ProviderTabs} name={ROUTES.tabs} />
+      <Stack.Screen component={SettingsScreen} name={ROUTES.settings} />
+      <Stack.Screen component={PatientDetailScreen} name={ROUTES.patientDetail} />
+      <Stack.Screen component={PatientDiaryEntryScreen} name={ROUTES.patientDiaryEntry} />
+      <Stack.Screen component={PlanEditorScreen} name={ROUTES.planEditor} />
+      <Stack.Screen component={PlanVersionScreen} name={ROUTES.planVersion} />
+      <Stack.Screen component={ExercisePickerScreen} name={ROUTES.exercisePicker} />
+    </ScreenStack>
+  );
+}

@@ -1,0 +1,34 @@
+export const ROUTES = {
+  // Signed out
+  signIn: 'SignIn',
+  resetPassword: 'ResetPassword',
+  changePassword: 'ChangePassword',
+
+  // Every role
+  tabs: 'Tabs',
+  settings: 'Settings',
+
+  // Patient and family
+  accountLoading: 'AccountLoading',
+  home: 'Home',
+  exercises: 'Exercises',
+  progress: 'Progress',
+  messages: 'Messages',
+  learn: 'Learn',
+  calls: 'Calls',
+  measure: 'Measure',
+  diary: 'Diary',
+  diaryHistory: 'DiaryHistory',
+  diarySaved: 'DiarySaved',
+  help: 'Help',
+
+  // Provider
+  patients: 'Patients',
+  library: 'Library',
+  admin: 'Admin',
+  patientDetail: 'PatientDetail',
+  patientDiaryEntry: 'PatientDiaryEntry',
+  planEditor: 'PlanEditor',
+  planVersion: 'PlanVersion',
+  exercisePicker: 'ExercisePicker',
+};

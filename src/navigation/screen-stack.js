@@ -1,0 +1,12 @@
+import { createStackNavigator } from '@react-navigation/stack';
+import { useReducedMotion } from 'react-native-reanimated';
+
+export const Stack = createStackNavigator();
+
+/** Each screen draws its own header. */
+export function ScreenStack({ children }) {
+  const isMotionReduced = useReducedMotion();
+  const screenOptions = { animation: isMotionReduced ? 'none' : undefined, cardStyle: { flex: 1 }, headerShown: false };
+
+  return <Stack.Navigator screenOptions={screenOptions}>{children}</Stack.Navigator>;
+}

@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { CardSegment } from '@/components/card-segment';
+import { AddEntryButtons } from '@/components/diary/add-entry-buttons';
+import { DiaryEntryRow } from '@/components/diary/diary-entry-row';
+import { LoadingPlaceholder } from '@/components/loading-placeholder';
+import { Screen, ScreenList } from '@/components/screen';
+import { ScreenHeader } from '@/components/screen-header';
+import { StatusPlaceholder } from '@/components/status-placeholder';
+import { useSubscriptions } from '@/hooks/use-subscriptions';
+import { useToday } from '@/hooks/use-today';
+import { ROUTES } from '@/navigation/routes';
+import { selectDiaryEntries, selectHasLoadedDiary } from '@/store/diary-slice';
+import { selectUser } from '@/store/session-slice';
+import { createDiarySubscriptions } from '@/sync/subscriptions';
+import { SPACING } from '@/theme';
+
+export function DiaryHistoryScreen({ navigation }) {
+  const { t } = useTranslation('diary');
+  const today = useToday();
+  const { patientId } = useSelector(selectUser);
+  const entries = useSelector((state) => selectDiaryEntries(state, patientId));
+  const hasLoaded = useSelector((state) => selectHasLoadedDiary(state, patientId));
+  const isSyncing = useSubscriptions(createDiarySubscriptions(patientId));
+
+  const emptyState = hasLoaded ? (
+    <StatusPlaceholder
+      icon="pencil-outline"
+      illustration="notebook"
+      message={t('history.emptyMessage')}
+      title={t('history.emptyTitle')}
+    />
+  ) : (
+    <LoadingPlaceholder label={t('loading')} />
+  );
+
+  const renderEntry = ({ index, item }) => (
+    <CardSegment isFirst={index === 0} isLast={index === entries.length - 1}>
+      <DiaryEntryRow entry={item} patientId={patientId} today={today} />
+    </CardSegment>
+  );
+
+  return (
+    <Screen header={<ScreenHeader isSyncing={isSyncing} title={t('history.title')} />} isScrollable={false}>
+      <ScreenList
+        ListEmptyComponent={emptyState}
+        ListHeaderComponent={
+          <AddEntryButtons
+            style={styles.addButton}
+            today={today}
+            onSelect={(date) => navigation.navigate(ROUTES.diary, { date })}
+          />
+        }
+        data={entries}
+        gap="none"
+        renderItem={renderEntry}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  addButton: { marginBottom: SPACING.sm },
+});

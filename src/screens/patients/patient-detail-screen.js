@@ -1,0 +1,62 @@
+import { countDaysBetween, getDateInTimeZone } from '@bendwell/domain/time';
+import { useTranslation } from 'react-i18next';
+
+import { AssignedPatientGuard } from '@/components/patients/assigned-patient-guard';
+import { DiaryTab } from '@/components/patients/diary-tab';
+import { PlanTab } from '@/components/plan/plan-tab';
+import { Screen } from '@/components/screen';
+import { ScreenHeader } from '@/components/screen-header';
+import { SectionTabs } from '@/components/section-tabs';
+import { useQuarterHourTime } from '@/hooks/use-quarter-hour-time';
+import { useSubscriptions } from '@/hooks/use-subscriptions';
+import { createDiarySubscriptions, createPlansSubscription } from '@/sync/subscriptions';
+
+export function PatientDetailScreen({ navigation, route }) {
+  const { patientId, tab } = route.params;
+
+  return (
+    <AssignedPatientGuard patientId={patientId}>
+      {(patient) => (
+        <PatientDetail
+          key={patientId}
+          patient={patient}
+          selectedTab={tab}
+          onSelectTab={(nextTab) => navigation.setParams({ tab: nextTab })}
+        />
+      )}
+    </AssignedPatientGuard>
+  );
+}
+
+function PatientDetail({ patient, selectedTab, onSelectTab }) {
+  const { t } = useTranslation('patients');
+  const today = getDateInTimeZone(useQuarterHourTime(), patient.timeZone);
+  const surgeryDayCount = countDaysBetween(patient.surgeryDate, today);
+  const surgeryDay = t(surgeryDayCount < 0 ? 'detail.beforeSurgery' : 'detail.afterSurgery', {
+    count: Math.abs(surgeryDayCount),
+  });
+
+  const isSyncing = useSubscriptions([createPlansSubscription(patient.id), ...createDiarySubscriptions(patient.id)]);
+
+  const tabs = [
+    { value: 'plan', label: t('detail.tabs.plan'), Content: PlanTab },
+    { value: 'diary', label: t('detail.tabs.diary'), Content: DiaryTab },
+  ];
+  const { Content } = tabs.find((tab) => tab.value === selectedTab);
+
+  const header = (
+    <ScreenHeader
+      isSyncing={isSyncing}
+      subtitle={[patient.studyId, t(`knees.${patient.knee}`), surgeryDay].join(' · ')}
+      title={patient.displayName}
+    >
+      <SectionTabs tabs={tabs} value={selectedTab} onChange={onSelectTab} />
+    </ScreenHeader>
+  );
+
+  return (
+    <Screen header={header} isScrollable={false}>
+      <Content patient={patient} today={today} />
+    </Screen>
+  );
+}
