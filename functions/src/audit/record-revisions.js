@@ -46,7 +46,7 @@ export async function auditDiaryEdit({ database }, { after, before, params: { pa
 /** A reading that was discarded offline arrives as one write, with no `before`. */
 export async function auditReadingDiscard({ database }, { after, before, params: { patientId } }) {
   if (after?.discardedAt && !before?.discardedAt) {
-    const changes = findChanges({ discardedAt: null }, { discardedAt: after.discardedAt });
+    const changes = { previousValues: { isDiscarded: false }, newValues: { isDiscarded: true } };
 
     await writeRevision(database, {
       action: 'readingDiscarded',

@@ -12,6 +12,21 @@ const getColumns = (table) => [RECORD_ID_COLUMN, ...table.columns];
 const encodeRows = (rows) =>
   strToU8(stringify(rows, { cast: { boolean: (value) => (value ? '1' : '0') }, escape_formulas: true }));
 
+const collectOutput = (zip) =>
+  new Promise((resolve, reject) => {
+    const chunks = [];
+
+    zip.ondata = (error, chunk, isFinal) => {
+      if (error) {
+        reject(error);
+      } else if (isFinal) {
+        resolve(Buffer.concat([...chunks, chunk]));
+      } else {
+        chunks.push(chunk);
+      }
+    };
+  });
+
 function addCsvFile(zip, name, firstRows) {
   const file = new ZipDeflate(`${name}.csv`);
 
@@ -31,14 +46,8 @@ function buildRows(table, patientData) {
 
 /** Returns the zip's bytes. Memory holds one patient's documents at a time, and the compressed output. */
 export async function buildArchive(database, patients) {
-  const chunks = [];
-  const zip = new Zip((error, chunk) => {
-    if (error) {
-      throw error;
-    }
-
-    chunks.push(chunk);
-  });
+  const zip = new Zip();
+  const output = collectOutput(zip);
   const dictionaryFile = addCsvFile(zip, 'data_dictionary', buildDataDictionary(TABLES));
   const tableFiles = TABLES.map((table) => addCsvFile(zip, table.name, [getColumns(table).map(({ name }) => name)]));
 
@@ -51,5 +60,5 @@ export async function buildArchive(database, patients) {
   [dictionaryFile, ...tableFiles].forEach((file) => file.push(new Uint8Array(), true));
   zip.end();
 
-  return Buffer.concat(chunks);
+  return output;
 }
