@@ -10,8 +10,9 @@ import { createFakeServices } from '../fakes/fake-services';
 import { createSimulatedConnection } from '../fakes/simulated-connection';
 import { addBrowserSpeech } from './browser-speech';
 import { createBrowserStorage, persistValue } from './browser-storage';
+import { createSimulatedFontScale } from './simulated-font-scale';
 
-/** Returns { auth, connection, deviceId, services } for the simulated phone that the "device" parameter names. */
+/** Returns the services and settings of the simulated phone that the URL's "device" parameter names. */
 export function createPreview() {
   const deviceId = new URLSearchParams(location.search).get('device') ?? '1';
   const appName = `device-${deviceId}`;
@@ -32,5 +33,5 @@ export function createPreview() {
     speechSynthesizer: addBrowserSpeech(fakes.speechSynthesizer),
   };
 
-  return { auth: instances.auth, connection, deviceId, services };
+  return { auth: instances.auth, connection, deviceId, fontScale: createSimulatedFontScale(), services };
 }

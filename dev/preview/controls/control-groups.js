@@ -2,6 +2,7 @@ import { AccountControls } from './account-controls';
 import { ClockControls } from './clock-controls';
 import { ConnectionControls } from './connection-controls';
 import { DeviceControls } from './device-controls';
+import { FontScaleControls } from './font-scale-controls';
 import { MediaPickerControls, MediaStoreControls } from './media-controls';
 import { PermissionControls } from './permission-controls';
 import { ShareControls } from './share-controls';
@@ -13,6 +14,7 @@ export const CONTROL_GROUPS = [
   ConnectionControls,
   DeviceControls,
   ClockControls,
+  FontScaleControls,
   SpeechControls,
   ShareControls,
   MediaStoreControls,
