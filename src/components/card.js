@@ -1,6 +1,6 @@
 import { Divider } from '@rneui/themed';
 import { Children, Fragment } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/icon';
 import { Row } from '@/components/layout';
@@ -8,10 +8,14 @@ import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { makeStyles, RADII, SPACING } from '@/theme';
 
+const PADDING_STYLES = StyleSheet.create(
+  Object.fromEntries(Object.entries(SPACING).map(([token, padding]) => [token, { padding }])),
+);
+
 /** With onPress the card is one button: give it an aria-label that reads as a sentence. */
 export function Card({ gap = 'sm', padding = 'md', style, onPress, ...props }) {
   const styles = useStyles();
-  const cardStyle = [styles.card, { gap: SPACING[gap], padding: SPACING[padding] }, style];
+  const cardStyle = [styles.card, PADDING_STYLES[padding], { gap: SPACING[gap] }, style];
 
   return onPress ? (
     <Touchable style={cardStyle} onPress={() => onPress()} {...props} />

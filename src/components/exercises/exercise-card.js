@@ -5,12 +5,14 @@ import { Column, Row } from '@/components/layout';
 import { Text } from '@/components/text';
 import { formatHoldAndFrequency, formatSets } from '@/utils/format-prescription';
 
+const describeItem = (item) => [item.name, formatSets(item), formatHoldAndFrequency(item)].join(', ');
+
 export function FeaturedExerciseCard({ action, item, status }) {
   return (
     <Card gap="xxs" padding="xs">
       <ExercisePicture exerciseId={item.exerciseId} size="featured" />
       <Column gap="sm" padding="xs">
-        <Row gap="xs" justify="space-between" wrap>
+        <Row accessible aria-label={describeItem(item)} gap="xs" justify="space-between" wrap>
           <Text variant="title2">{item.name}</Text>
           {status}
         </Row>
@@ -24,7 +26,7 @@ export function FeaturedExerciseCard({ action, item, status }) {
 export function ExerciseCard({ action, item, status }) {
   return (
     <Card gap="xs" padding="xs">
-      <Row gap="sm">
+      <Row accessible aria-label={describeItem(item)} gap="sm">
         <ExercisePicture exerciseId={item.exerciseId} size="compact" />
         <Column flex={1}>
           <Text variant="title3">{item.name}</Text>

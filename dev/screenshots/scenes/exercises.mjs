@@ -1,0 +1,3 @@
+export const scenes = [
+  { name: 'list', login: 'patient', steps: ({ pressControl }) => pressControl('Exercises', 'tab') },
+];
