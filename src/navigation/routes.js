@@ -7,6 +7,7 @@ export const ROUTES = {
   // Every role
   tabs: 'Tabs',
   settings: 'Settings',
+  mediaViewer: 'MediaViewer',
 
   // Patient and family
   accountLoading: 'AccountLoading',
