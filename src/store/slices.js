@@ -1,4 +1,5 @@
 import { connectionSlice } from '@/store/connection-slice';
+import { consultationsSlice } from '@/store/consultations-slice';
 import { diaryRecords } from '@/store/diary-slice';
 import { draftsSlice } from '@/store/drafts-slice';
 import { exerciseLogRecords } from '@/store/exercise-logs-slice';
@@ -11,6 +12,7 @@ import { studySlice } from '@/store/study-slice';
 
 /** Persisted, and reset when the session ends. */
 export const ACCOUNT_SLICES = [
+  consultationsSlice,
   diaryRecords.slice,
   exerciseLogRecords.slice,
   exercisesSlice,

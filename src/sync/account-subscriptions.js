@@ -1,3 +1,4 @@
+import { createOpenConsultationsSubscription } from '@/sync/consultations-subscriptions';
 import {
   createCaseloadSubscriptions,
   createDiarySubscriptions,
@@ -12,6 +13,7 @@ const createFamilySubscriptions = (user) => [
   EXERCISES_SUBSCRIPTION,
   createOwnPatientSubscription(user.patientId),
   createPlansSubscription(user.patientId),
+  createOpenConsultationsSubscription(user.id),
 ];
 
 const createPatientSubscriptions = (user) => [
@@ -23,6 +25,7 @@ const createProviderSubscriptions = (user) => [
   STUDY_SETTINGS_SUBSCRIPTION,
   EXERCISES_SUBSCRIPTION,
   ...createCaseloadSubscriptions(user.id),
+  createOpenConsultationsSubscription(user.id),
 ];
 
 const FACTORIES_BY_ROLE = {
