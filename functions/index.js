@@ -1,4 +1,5 @@
 import { initializeApp } from 'firebase-admin/app';
+import { getMessaging } from 'firebase-admin/messaging';
 import { defineString } from 'firebase-functions/params';
 import { setGlobalOptions } from 'firebase-functions/v2/options';
 
@@ -12,8 +13,11 @@ const region = defineString('FUNCTIONS_REGION', {
 
 setGlobalOptions({ region });
 
+const app = initializeApp();
+
 // The name of this export prefixes each deployed name, as in "study-savePlan".
 export const study = createFunctions({
-  ...createFirebaseDependencies(initializeApp()),
+  ...createFirebaseDependencies(app),
+  messaging: getMessaging(app),
   urlSigner: createS3UrlSigner(process.env),
 });

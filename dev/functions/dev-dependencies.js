@@ -2,6 +2,7 @@ import { initializeApp } from 'firebase-admin/app';
 
 import { createFirebaseDependencies } from '../../functions/src/shared/firebase-dependencies.js';
 import { createFakeUrlSigner } from '../media-server/fake-url-signer.js';
+import { createFakeMessaging } from './fake-messaging.js';
 
 /** Returns the handlers' dependencies for the emulators. Refuses any project that could be a real study. */
 export function createDevDependencies(app = initializeApp({ projectId: process.env.GCLOUD_PROJECT })) {
@@ -11,8 +12,11 @@ export function createDevDependencies(app = initializeApp({ projectId: process.e
     throw new Error(`The project id (GCLOUD_PROJECT) must start with "demo-", but is "${projectId}".`);
   }
 
+  const firebaseDependencies = createFirebaseDependencies(app);
+
   return {
-    ...createFirebaseDependencies(app),
+    ...firebaseDependencies,
+    messaging: createFakeMessaging(firebaseDependencies.database),
     urlSigner: createFakeUrlSigner(process.env.FAKE_MEDIA_STORE_URL),
   };
 }

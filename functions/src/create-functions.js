@@ -3,6 +3,7 @@ import { createAuditFunctions } from './audit/index.js';
 import { createExportFunctions } from './export/index.js';
 import { createFlagFunctions } from './flags/index.js';
 import { createMediaFunctions } from './media/index.js';
+import { createNotificationFunctions } from './notifications/index.js';
 import { createParticipantFunctions } from './participants/index.js';
 import { createPlanFunctions } from './plans/index.js';
 import { createSettingsFunctions } from './settings/index.js';
@@ -15,6 +16,7 @@ export const createFunctions = (dependencies) => ({
   ...createExportFunctions(dependencies),
   ...createFlagFunctions(dependencies),
   ...createMediaFunctions(dependencies),
+  ...createNotificationFunctions(dependencies),
   ...createParticipantFunctions(dependencies),
   ...createPlanFunctions(dependencies),
   ...createSettingsFunctions(dependencies),
