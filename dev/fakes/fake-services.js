@@ -2,8 +2,10 @@ import { createFakeClock } from './fake-clock';
 import { createFakeCrashReporter } from './fake-crash-reporter';
 import { FakeDateTimePicker } from './fake-date-time-picker';
 import { createFakeKeyValueStorage } from './fake-key-value-storage';
+import { createFakeLocalNotifications } from './fake-local-notifications';
 import { createFakeMediaServices } from './fake-media-services';
 import { createFakeNetworkMonitor } from './fake-network-monitor';
+import { createFakePushMessaging } from './fake-push-messaging';
 import { createFakeShareSheet } from './fake-share-sheet';
 import { createFakeSpeechSynthesizer } from './fake-speech-synthesizer';
 
@@ -18,7 +20,9 @@ export function createFakeServices({ fileBackend, firebase, networkMonitor = cre
     DateTimePicker: FakeDateTimePicker,
     firebase,
     keyValueStorage: createFakeKeyValueStorage(),
+    localNotifications: createFakeLocalNotifications(clock),
     networkMonitor,
+    pushMessaging: createFakePushMessaging(networkMonitor),
     shareSheet: createFakeShareSheet(),
     speechSynthesizer: createFakeSpeechSynthesizer(),
   };

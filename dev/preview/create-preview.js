@@ -10,6 +10,7 @@ import { createFakeServices } from '../fakes/fake-services';
 import { createSimulatedConnection } from '../fakes/simulated-connection';
 import { addBrowserSpeech } from './browser-speech';
 import { createBrowserStorage, persistValue } from './browser-storage';
+import { startNotificationDelivery } from './notification-delivery';
 import { createSimulatedFontScale } from './simulated-font-scale';
 
 /** Returns the services and settings of the simulated phone that the URL's "device" parameter names. */
@@ -25,6 +26,7 @@ export function createPreview() {
 
   persistValue(`${appName}/is-online`, networkMonitor.setOnline, networkMonitor.subscribe);
   persistValue(`${appName}/clock-offset`, fakes.clock.setOffset, fakes.clock.subscribeToOffset);
+  startNotificationDelivery({ appName, ports, services: fakes });
 
   const services = {
     ...fakes,

@@ -3,9 +3,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createCrashReporter } from '@/adapters/crash-reporter';
 import { DateTimePicker } from '@/adapters/date-time-picker';
 import { fileSystem } from '@/adapters/file-system';
+import { createLocalNotifications } from '@/adapters/local-notifications';
 import { mediaPicker } from '@/adapters/media-picker';
 import { createNetworkMonitor } from '@/adapters/network-monitor';
 import { createPermissions } from '@/adapters/permissions';
+import { createPushMessaging } from '@/adapters/push-messaging';
 import { shareSheet } from '@/adapters/share-sheet';
 import { speechSynthesizer } from '@/adapters/speech-synthesizer';
 import { createMediaStore } from '@/media/media-store';
@@ -24,10 +26,12 @@ export function createNativeServices({ firebase, sentryDsn }) {
     fileSystem,
     firebase,
     keyValueStorage: AsyncStorage,
+    localNotifications: createLocalNotifications(),
     mediaPicker,
     mediaStore: createMediaStore({ clock, fileSystem, firebase }),
     networkMonitor: createNetworkMonitor(),
     permissions: createPermissions(),
+    pushMessaging: createPushMessaging(),
     shareSheet,
     speechSynthesizer,
   };

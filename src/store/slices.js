@@ -4,6 +4,7 @@ import { diaryRecords } from '@/store/diary-slice';
 import { draftsSlice } from '@/store/drafts-slice';
 import { exerciseLogRecords } from '@/store/exercise-logs-slice';
 import { exercisesSlice } from '@/store/exercises-slice';
+import { notificationsSlice } from '@/store/notifications-slice';
 import { outboxSlice } from '@/store/outbox-slice';
 import { patientsSlice } from '@/store/patients-slice';
 import { planRecords } from '@/store/plans-slice';
@@ -23,6 +24,6 @@ export const ACCOUNT_SLICES = [
 ];
 
 /** Persisted, and kept after sign-out. Whatever belongs to a user in these carries that user's id. */
-export const DEVICE_SLICES = [draftsSlice, outboxSlice];
+export const DEVICE_SLICES = [draftsSlice, notificationsSlice, outboxSlice];
 
 export const UNPERSISTED_SLICES = [connectionSlice];

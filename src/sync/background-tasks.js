@@ -1,3 +1,6 @@
+import { startDeviceSync } from '@/notifications/device-sync';
+import { startNotificationListeners } from '@/notifications/notification-listeners';
+import { startReminderSync } from '@/notifications/reminder-sync';
 import { startConnectivitySync } from '@/sync/connectivity-sync';
 import { startOutboxRunner } from '@/sync/outbox-runner';
 import { OUTBOX_SENDERS } from '@/sync/outbox-senders';
@@ -7,6 +10,9 @@ import { startSessionSync } from '@/sync/session-sync';
 const BACKGROUND_TASKS = [
   startConnectivitySync,
   startSessionSync,
+  startNotificationListeners,
+  startReminderSync,
+  startDeviceSync,
   (context) => startOutboxRunner(context, OUTBOX_SENDERS),
 ];
 

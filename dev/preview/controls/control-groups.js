@@ -4,6 +4,7 @@ import { ConnectionControls } from './connection-controls';
 import { DeviceControls } from './device-controls';
 import { FontScaleControls } from './font-scale-controls';
 import { MediaPickerControls, MediaStoreControls } from './media-controls';
+import { NotificationControls, ReminderControls } from './notification-controls';
 import { PermissionControls } from './permission-controls';
 import { ShareControls } from './share-controls';
 import { SpeechControls } from './speech-controls';
@@ -14,6 +15,8 @@ export const CONTROL_GROUPS = [
   ConnectionControls,
   DeviceControls,
   ClockControls,
+  NotificationControls,
+  ReminderControls,
   FontScaleControls,
   SpeechControls,
   ShareControls,

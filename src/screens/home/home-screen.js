@@ -7,6 +7,7 @@ import { DiaryStatusCard } from '@/components/home/diary-status-card';
 import { HomeHero } from '@/components/home/home-hero';
 import { NavigationTiles } from '@/components/home/navigation-tiles';
 import { TodayExercises } from '@/components/home/today-exercises';
+import { NotificationPromptCard } from '@/components/notifications/notification-prompt-card';
 import { ReadOnlyNotice } from '@/components/read-only-notice';
 import { TabHeader } from '@/components/screen-header';
 import { useSubscriptions } from '@/hooks/use-subscriptions';
@@ -29,6 +30,7 @@ export function HomeScreen() {
     >
       <ReadOnlyNotice patient={patient} />
       {user.role === 'patient' ? <DiaryStatusCard patient={patient} today={today} /> : null}
+      <NotificationPromptCard />
       <TodayExercises patient={patient} today={today} />
       <NavigationTiles today={today} />
       <HelpLinkCard />

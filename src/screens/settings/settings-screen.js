@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 
 import { SignOutButton } from '@/components/auth/sign-out-button';
 import { HelpLinkCard } from '@/components/help/help-link-card';
+import { NotificationSettings } from '@/components/notifications/notification-settings';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
 import { ProfileCard } from '@/components/settings/profile-card';
@@ -18,6 +19,7 @@ export function SettingsScreen() {
   return (
     <Screen header={<ScreenHeader title={t('title')} />}>
       <ProfileCard user={user} />
+      <NotificationSettings />
       {user.role === 'provider' ? null : <HelpLinkCard />}
       <SignOutButton />
       <Text align="center" color="textSecondary" variant="detail">
