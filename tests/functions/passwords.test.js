@@ -32,6 +32,10 @@ test('a temporary password is audited without its value', async () => {
   expect(JSON.stringify(events)).not.toContain(temporaryPassword);
 });
 
+test('an admin cannot issue their own temporary password', async () => {
+  await expectRefusal(issueTemporaryPassword(getContext(admin), { userId: admin.id }), 'admin.ownPassword');
+});
+
 test('choosing a password clears mustChangePassword', async () => {
   await changePassword(getContext(user), { newPassword });
 
