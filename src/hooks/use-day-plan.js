@@ -1,8 +1,10 @@
-import { countDoneItems, isItemDone } from '@bendwell/domain/exercise-logs';
+import { countDoneItems } from '@bendwell/domain/exercise-logs';
 import { findPlanActiveAt } from '@bendwell/domain/plans';
 import { useSelector } from 'react-redux';
 
+import { findNextItem } from '@/exercises/rounds';
 import { selectExerciseLog } from '@/store/exercise-logs-slice';
+import { selectCheckpoint } from '@/store/guided-session-slice';
 import { selectHasLoadedPlans, selectPlans } from '@/store/plans-slice';
 import { getEndOfDate } from '@/utils/local-dates';
 
@@ -11,13 +13,15 @@ export function useDayPlan(patientId, date) {
   const hasLoaded = useSelector((state) => selectHasLoadedPlans(state, patientId));
   const plans = useSelector((state) => selectPlans(state, patientId));
   const log = useSelector((state) => selectExerciseLog(state, patientId, date));
+  const checkpoint = useSelector((state) => selectCheckpoint(state, date));
   const items = findPlanActiveAt(plans, getEndOfDate(date))?.items ?? [];
 
   return {
+    checkpoint,
     doneCount: countDoneItems(log, items),
     hasLoaded,
     items,
     log,
-    nextItem: items.find((item) => !isItemDone(log, item)) ?? null,
+    nextItem: findNextItem(log, items, checkpoint),
   };
 }

@@ -8,6 +8,9 @@ import { AccountLoadingScreen } from '@/screens/auth/account-loading-screen';
 import { DiaryHistoryScreen } from '@/screens/diary/diary-history-screen';
 import { DiarySavedScreen } from '@/screens/diary/diary-saved-screen';
 import { DiaryScreen } from '@/screens/diary/diary-screen';
+import { DownloadsScreen } from '@/screens/exercises/downloads-screen';
+import { ExerciseDetailScreen } from '@/screens/exercises/exercise-detail-screen';
+import { GuidedSessionScreen } from '@/screens/exercises/guided-session-screen';
 import { HelpScreen } from '@/screens/help/help-screen';
 import { SettingsScreen } from '@/screens/settings/settings-screen';
 import { selectOwnPatient } from '@/store/patients-slice';
@@ -31,6 +34,9 @@ export function PatientNavigator({ user }) {
     <ScreenStack>
       <Stack.Screen component={PatientTabs} name={ROUTES.tabs} />
       <Stack.Screen component={SettingsScreen} name={ROUTES.settings} />
+      <Stack.Screen component={DownloadsScreen} name={ROUTES.downloads} />
+      <Stack.Screen component={ExerciseDetailScreen} name={ROUTES.exerciseDetail} />
+      <Stack.Screen component={GuidedSessionScreen} name={ROUTES.guidedSession} options={{ gestureEnabled: false }} />
       <Stack.Screen component={HelpScreen} name={ROUTES.help} />
       <Stack.Screen component={DiaryScreen} name={ROUTES.diary} options={{ gestureEnabled: false }} />
       <Stack.Screen component={DiarySavedScreen} name={ROUTES.diarySaved} />

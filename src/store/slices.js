@@ -1,9 +1,11 @@
 import { connectionSlice } from '@/store/connection-slice';
 import { consultationsSlice } from '@/store/consultations-slice';
 import { diaryRecords } from '@/store/diary-slice';
+import { downloadProgressSlice, downloadsSlice } from '@/store/downloads-slice';
 import { draftsSlice } from '@/store/drafts-slice';
 import { exerciseLogRecords } from '@/store/exercise-logs-slice';
 import { exercisesSlice } from '@/store/exercises-slice';
+import { guidedSessionSlice } from '@/store/guided-session-slice';
 import { notificationsSlice } from '@/store/notifications-slice';
 import { outboxSlice } from '@/store/outbox-slice';
 import { patientsSlice } from '@/store/patients-slice';
@@ -15,8 +17,10 @@ import { studySlice } from '@/store/study-slice';
 export const ACCOUNT_SLICES = [
   consultationsSlice,
   diaryRecords.slice,
+  downloadsSlice,
   exerciseLogRecords.slice,
   exercisesSlice,
+  guidedSessionSlice,
   patientsSlice,
   planRecords.slice,
   sessionSlice,
@@ -26,4 +30,4 @@ export const ACCOUNT_SLICES = [
 /** Persisted, and kept after sign-out. Whatever belongs to a user in these carries that user's id. */
 export const DEVICE_SLICES = [draftsSlice, notificationsSlice, outboxSlice];
 
-export const UNPERSISTED_SLICES = [connectionSlice];
+export const UNPERSISTED_SLICES = [connectionSlice, downloadProgressSlice];

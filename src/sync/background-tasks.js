@@ -1,3 +1,6 @@
+import { startMediaCleanup } from '@/media/media-cleanup';
+import { startPosterDownloads } from '@/media/poster-downloads';
+import { startVideoDownloads } from '@/media/video-downloads';
 import { startDeviceSync } from '@/notifications/device-sync';
 import { startNotificationListeners } from '@/notifications/notification-listeners';
 import { startReminderSync } from '@/notifications/reminder-sync';
@@ -10,6 +13,9 @@ import { startSessionSync } from '@/sync/session-sync';
 const BACKGROUND_TASKS = [
   startConnectivitySync,
   startSessionSync,
+  startMediaCleanup,
+  startPosterDownloads,
+  startVideoDownloads,
   startNotificationListeners,
   startReminderSync,
   startDeviceSync,

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { SignOutButton } from '@/components/auth/sign-out-button';
+import { DownloadsSection } from '@/components/downloads/downloads-section';
 import { HelpLinkCard } from '@/components/help/help-link-card';
 import { NotificationSettings } from '@/components/notifications/notification-settings';
 import { Screen } from '@/components/screen';
@@ -20,6 +21,7 @@ export function SettingsScreen() {
     <Screen header={<ScreenHeader title={t('title')} />}>
       <ProfileCard user={user} />
       <NotificationSettings />
+      {user.role === 'provider' ? null : <DownloadsSection />}
       {user.role === 'provider' ? null : <HelpLinkCard />}
       <SignOutButton />
       <Text align="center" color="textSecondary" variant="detail">
