@@ -1,23 +1,29 @@
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+
 import { Icon } from '@/components/icon';
-import { Column } from '@/components/layout';
-import { makeStyles, RADII } from '@/theme';
+import { MediaImage } from '@/components/media/media-image';
+import { selectExercise } from '@/store/exercises-slice';
+import { RADII } from '@/theme';
 
-const ICON_SIZES = { compact: 44, featured: 64, thumbnail: 26 };
+const ICON_SIZES = { banner: 64, compact: 44, featured: 64, thumbnail: 26 };
 
-/** `size` is "thumbnail", "compact" or "featured". */
-export function ExercisePicture({ size = 'thumbnail' }) {
-  const styles = useStyles();
+/** The exercise's poster. `size` is "thumbnail", "compact", "featured" or "banner". */
+export function ExercisePicture({ exerciseId, size = 'thumbnail' }) {
+  const posterKey = useSelector((state) => selectExercise(state, exerciseId)?.posterKey ?? null);
 
   return (
-    <Column align="center" justify="center" style={[styles.picture, styles[size]]}>
-      <Icon name="seat-legroom-extra" size={ICON_SIZES[size]} />
-    </Column>
+    <MediaImage
+      fallback={<Icon name="seat-legroom-extra" size={ICON_SIZES[size]} />}
+      mediaKey={posterKey}
+      style={styles[size]}
+    />
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
-  compact: { height: 104, width: 104 },
-  featured: { height: 168 },
-  picture: { backgroundColor: colors.primaryTint, borderRadius: RADII.control, overflow: 'hidden' },
+const styles = StyleSheet.create({
+  banner: { aspectRatio: 16 / 9 },
+  compact: { borderRadius: RADII.control, height: 104, width: 104 },
+  featured: { aspectRatio: 2, borderRadius: RADII.control },
   thumbnail: { borderRadius: RADII.thumbnail, height: 50, width: 72 },
-}));
+});

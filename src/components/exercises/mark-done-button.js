@@ -2,7 +2,7 @@ import { setItemDone } from '@bendwell/domain/exercise-logs';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { Button } from '@/components/button';
+import { TextLink } from '@/components/text-link';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { saveExerciseLog } from '@/store/exercise-logs-slice';
 import { useErrorToast, useToast } from '@/toast/toast-provider';
@@ -22,12 +22,10 @@ export function MarkDoneButton({ date, isDone, item }) {
   const { run } = useAsyncAction(toggleDone, { onError: showError });
 
   return (
-    <Button
+    <TextLink
       aria-label={`${title}: ${item.name}`}
-      icon={isDone ? 'undo' : 'check'}
-      size="small"
+      icon={isDone ? 'undo' : 'check-circle-outline'}
       title={title}
-      variant={isDone ? 'clear' : 'tonal'}
       onPress={run}
     />
   );

@@ -9,6 +9,8 @@ import { Hero } from '@/components/hero';
 import { Column, Row } from '@/components/layout';
 import { SettingsButton, SyncMarker } from '@/components/screen-header';
 import { Text } from '@/components/text';
+import { estimateRoundMinutes } from '@/exercises/guided-timing';
+import { calculateDayProgress, countRoundsDone, getStartPosition, isMidRound } from '@/exercises/rounds';
 import { useDayPlan } from '@/hooks/use-day-plan';
 import { ROUTES } from '@/navigation/routes';
 import { selectCanRecord } from '@/store/patients-slice';
@@ -21,6 +23,7 @@ export function HomeHero({ isSyncing, patient, today, user }) {
   const canRecord = useSelector(selectCanRecord);
   const dayPlan = useDayPlan(patient.id, today);
   const hasPlan = dayPlan.items.length > 0;
+  const canStart = canRecord && dayPlan.nextItem !== null;
   const values = { context: user.role, name: getFirstName(patient.displayName) };
 
   return (
@@ -39,15 +42,31 @@ export function HomeHero({ isSyncing, patient, today, user }) {
         <SettingsButton />
       </Row>
       {hasPlan && canRecord ? <DayProgress {...dayPlan} /> : null}
-      {hasPlan ? (
+      {canStart ? <StartButton {...dayPlan} /> : null}
+      {hasPlan && !canStart ? (
         <Button
           icon="play"
-          title={t(canRecord && dayPlan.nextItem ? 'startExercises' : 'seeExercises', values)}
+          title={t('seeExercises', values)}
           variant="inverse"
           onPress={() => navigation.navigate(ROUTES.exercises)}
         />
       ) : null}
     </Hero>
+  );
+}
+
+function StartButton({ checkpoint, log, nextItem }) {
+  const { t } = useTranslation('home');
+  const navigation = useNavigation();
+  const isResuming = isMidRound(getStartPosition(log, nextItem, checkpoint));
+
+  return (
+    <Button
+      icon="play"
+      title={t(isResuming ? 'exercises:continueExercises' : 'startExercises')}
+      variant="inverse"
+      onPress={() => navigation.navigate(ROUTES.guidedSession, { itemId: nextItem.id })}
+    />
   );
 }
 
@@ -65,14 +84,14 @@ function SurgeryDayText({ dayCount, role }) {
   );
 }
 
-function DayProgress({ doneCount, items, nextItem }) {
+function DayProgress({ doneCount, items, log, nextItem }) {
   const { t } = useTranslation('home');
 
   return (
     <Row gap="lg" wrap>
       <CircularProgress
         label={t('ring.label', { doneCount, count: items.length })}
-        progress={doneCount / items.length}
+        progress={calculateDayProgress(log, items)}
         size={148}
         strokeWidth={13}
       >
@@ -85,15 +104,44 @@ function DayProgress({ doneCount, items, nextItem }) {
           {t('ring.doneToday')}
         </Text>
       </CircularProgress>
-      <Column basis={110} gap="xxs">
-        <Text color="onHeaderSecondary" variant="detail">
-          {t(nextItem ? 'nextExercise' : 'todayExercises')}
-        </Text>
-        <Text color="onHeader" maxFontSizeMultiplier={1.3} variant="title2">
-          {nextItem ? nextItem.name : t('allDone')}
-        </Text>
-        <Text color="onHeaderSecondary">{nextItem ? formatSets(nextItem) : t('allDoneDetail')}</Text>
-      </Column>
+      {nextItem ? (
+        <NextExerciseCaption item={nextItem} log={log} />
+      ) : (
+        <RingCaption details={[t('allDoneDetail')]} label={t('todayExercises')} title={t('allDone')} />
+      )}
     </Row>
+  );
+}
+
+function NextExerciseCaption({ item, log }) {
+  const { t } = useTranslation('exercises');
+  const roundNumber = Math.min(countRoundsDone(log, item) + 1, item.timesPerDay);
+
+  return (
+    <RingCaption
+      details={[formatSets(item), t('duration', { count: estimateRoundMinutes(item) })]}
+      label={roundNumber > 1 ? t('round', { number: roundNumber, total: item.timesPerDay }) : t('home:nextExercise')}
+      title={item.name}
+    />
+  );
+}
+
+function RingCaption({ details, label, title }) {
+  return (
+    <Column basis={110} gap="xxs">
+      <Text color="onHeaderSecondary" variant="detail">
+        {label}
+      </Text>
+      <Text color="onHeader" maxFontSizeMultiplier={1.3} variant="title2">
+        {title}
+      </Text>
+      <Column>
+        {details.map((detail) => (
+          <Text key={detail} color="onHeaderSecondary">
+            {detail}
+          </Text>
+        ))}
+      </Column>
+    </Column>
   );
 }

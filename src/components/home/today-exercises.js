@@ -3,16 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { ListCard } from '@/components/card';
-import { ExercisePicture } from '@/components/exercises/exercise-picture';
-import { ExerciseStatusChip } from '@/components/exercises/exercise-status-chip';
+import { ExerciseRow } from '@/components/exercises/exercise-row';
 import { IconTile } from '@/components/icon-tile';
 import { ListRow } from '@/components/list-row';
 import { LoadingPlaceholder, SkeletonCard } from '@/components/loading-placeholder';
 import { SectionHeading } from '@/components/section-heading';
+import { describeItemStatus } from '@/exercises/describe-item-status';
 import { useDayPlan } from '@/hooks/use-day-plan';
 import { ROUTES } from '@/navigation/routes';
 import { selectCanRecord } from '@/store/patients-slice';
-import { formatSets } from '@/utils/format-prescription';
 
 export function TodayExercises({ patient, today }) {
   const { t } = useTranslation('home');
@@ -48,14 +47,11 @@ export function TodayExercises({ patient, today }) {
       />
       <ListCard>
         {items.map((item) => (
-          <ListRow
+          <ExerciseRow
             key={item.id}
-            hasChevron={false}
-            leading={<ExercisePicture exerciseId={item.exerciseId} />}
-            subtitle={formatSets(item)}
-            title={item.name}
-            trailing={canRecord ? <ExerciseStatusChip isNext={item === nextItem} item={item} log={log} /> : null}
-            onPress={() => navigation.navigate(ROUTES.exercises)}
+            item={item}
+            status={canRecord ? describeItemStatus(log, item, item === nextItem ? 'next' : 'toDo') : null}
+            onPress={() => navigation.navigate(ROUTES.exerciseDetail, { itemId: item.id })}
           />
         ))}
       </ListCard>
