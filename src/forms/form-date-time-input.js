@@ -18,7 +18,7 @@ const MODES = {
 };
 
 /** The field's value is null, "YYYY-MM-DD" in mode "date", or "HH:mm" in mode "time". The bounds are dates. */
-export function FormDateTimeInput({ control, hint, label, maximumDate, minimumDate, mode = 'date', name }) {
+export function FormDateTimeInput({ control, formatName, hint, label, maximumDate, minimumDate, mode = 'date', name }) {
   const { t } = useTranslation();
   const { clock, DateTimePicker } = useServices();
   const { field, fieldState } = useController({ control, name });
@@ -53,7 +53,7 @@ export function FormDateTimeInput({ control, hint, label, maximumDate, minimumDa
         icon={icon}
         label={label}
         placeholder={t(`forms.choose.${mode}`)}
-        text={selectedValue ? formatDate(selectedValue, displayFormatName) : null}
+        text={selectedValue ? formatDate(selectedValue, formatName ?? displayFormatName) : null}
         onPress={openPicker}
       />
       {initialPickerValue ? (

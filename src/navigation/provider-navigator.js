@@ -1,4 +1,5 @@
 import { useSubscriptions } from '@/hooks/use-subscriptions';
+import { ADMIN_SCREENS } from '@/navigation/admin-screens';
 import { ProviderTabs } from '@/navigation/provider-tabs';
 import { ROUTES } from '@/navigation/routes';
 import { ScreenStack, Stack } from '@/navigation/screen-stack';
@@ -22,6 +23,7 @@ export function ProviderNavigator({ user }) {
       <Stack.Screen component={PlanEditorScreen} name={ROUTES.planEditor} />
       <Stack.Screen component={PlanVersionScreen} name={ROUTES.planVersion} />
       <Stack.Screen component={ExercisePickerScreen} name={ROUTES.exercisePicker} />
+      {user.isAdmin ? ADMIN_SCREENS : null}
     </ScreenStack>
   );
 }

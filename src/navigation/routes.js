@@ -35,4 +35,22 @@ export const ROUTES = {
   planEditor: 'PlanEditor',
   planVersion: 'PlanVersion',
   exercisePicker: 'ExercisePicker',
+
+  // Admin
+  participants: 'Participants',
+  participant: 'Participant',
+  enrolPatient: 'EnrolPatient',
+  editPatient: 'EditPatient',
+  assignProviders: 'AssignProviders',
+  linkFamilyMember: 'LinkFamilyMember',
+  staff: 'Staff',
+  staffMember: 'StaffMember',
+  addProvider: 'AddProvider',
+  editProvider: 'EditProvider',
+  accessChange: 'AccessChange',
+  newPassword: 'NewPassword',
+  studySettings: 'StudySettings',
+  timeZonePicker: 'TimeZonePicker',
+  auditTrail: 'AuditTrail',
+  studyExport: 'StudyExport',
 };

@@ -15,6 +15,7 @@ export const sessionSlice = createSlice({
     builder.addCase(sessionEnded, (state, { payload: endReason }) => ({ user: null, endReason }));
   },
   selectors: {
+    selectIsAdmin: (state) => state.user?.isAdmin ?? false,
     selectSessionEndReason: (state) => state.endReason,
     selectUser: (state) => state.user,
     selectUserId: (state) => state.user?.id ?? null,
@@ -22,4 +23,4 @@ export const sessionSlice = createSlice({
 });
 
 export const { signInStarted, userReceived } = sessionSlice.actions;
-export const { selectSessionEndReason, selectUser, selectUserId } = sessionSlice.selectors;
+export const { selectIsAdmin, selectSessionEndReason, selectUser, selectUserId } = sessionSlice.selectors;

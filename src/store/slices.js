@@ -10,6 +10,8 @@ import { notificationsSlice } from '@/store/notifications-slice';
 import { outboxSlice } from '@/store/outbox-slice';
 import { patientsSlice } from '@/store/patients-slice';
 import { planRecords } from '@/store/plans-slice';
+import { revisionsSlice } from '@/store/revisions-slice';
+import { rosterSlice } from '@/store/roster-slice';
 import { sessionSlice } from '@/store/session-slice';
 import { studySlice } from '@/store/study-slice';
 
@@ -23,6 +25,8 @@ export const ACCOUNT_SLICES = [
   guidedSessionSlice,
   patientsSlice,
   planRecords.slice,
+  revisionsSlice,
+  rosterSlice,
   sessionSlice,
   studySlice,
 ];

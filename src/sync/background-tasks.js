@@ -1,5 +1,6 @@
 import { startMediaCleanup } from '@/media/media-cleanup';
 import { startPosterDownloads } from '@/media/poster-downloads';
+import { startExportCleanup } from '@/media/study-export';
 import { startVideoDownloads } from '@/media/video-downloads';
 import { startDeviceSync } from '@/notifications/device-sync';
 import { startNotificationListeners } from '@/notifications/notification-listeners';
@@ -19,6 +20,7 @@ const BACKGROUND_TASKS = [
   startNotificationListeners,
   startReminderSync,
   startDeviceSync,
+  startExportCleanup,
   (context) => startOutboxRunner(context, OUTBOX_SENDERS),
 ];
 
