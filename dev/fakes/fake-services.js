@@ -4,6 +4,7 @@ import { FakeDateTimePicker } from './fake-date-time-picker';
 import { createFakeKeyValueStorage } from './fake-key-value-storage';
 import { createFakeLocalNotifications } from './fake-local-notifications';
 import { createFakeMediaServices } from './fake-media-services';
+import { createFakeMotionSensor } from './fake-motion-sensor';
 import { createFakeNetworkMonitor } from './fake-network-monitor';
 import { createFakePushMessaging } from './fake-push-messaging';
 import { createFakeShareSheet } from './fake-share-sheet';
@@ -21,6 +22,7 @@ export function createFakeServices({ fileBackend, firebase, networkMonitor = cre
     firebase,
     keyValueStorage: createFakeKeyValueStorage(),
     localNotifications: createFakeLocalNotifications(clock),
+    motionSensor: createFakeMotionSensor(),
     networkMonitor,
     pushMessaging: createFakePushMessaging(networkMonitor),
     shareSheet: createFakeShareSheet(),

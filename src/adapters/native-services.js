@@ -5,6 +5,7 @@ import { DateTimePicker } from '@/adapters/date-time-picker';
 import { fileSystem } from '@/adapters/file-system';
 import { createLocalNotifications } from '@/adapters/local-notifications';
 import { mediaPicker } from '@/adapters/media-picker';
+import { motionSensor } from '@/adapters/motion-sensor';
 import { createNetworkMonitor } from '@/adapters/network-monitor';
 import { createPermissions } from '@/adapters/permissions';
 import { createPushMessaging } from '@/adapters/push-messaging';
@@ -29,6 +30,7 @@ export function createNativeServices({ firebase, sentryDsn }) {
     localNotifications: createLocalNotifications(),
     mediaPicker,
     mediaStore: createMediaStore({ clock, fileSystem, firebase }),
+    motionSensor,
     networkMonitor: createNetworkMonitor(),
     permissions: createPermissions(),
     pushMessaging: createPushMessaging(),

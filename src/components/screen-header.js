@@ -17,7 +17,7 @@ const MAX_FONT_SCALE = 1.3;
 const LEADING_ICONS = { back: 'arrow-left', close: 'close' };
 
 /** The header of a stack screen. `leading` is "back" or "close". `children` go below the title row. */
-export function ScreenHeader({ actions, children, isSyncing, leading = 'back', subtitle, title }) {
+export function ScreenHeader({ actions, children, isSyncing, leading = 'back', leadingProps, subtitle, title }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
@@ -30,6 +30,7 @@ export function ScreenHeader({ actions, children, isSyncing, leading = 'back', s
         style={styles.leading}
         tone="header"
         onPress={navigation.goBack}
+        {...leadingProps}
       />
       <HeaderTitle subtitle={subtitle} title={title} variant="title2" />
       <SyncMarker isSyncing={isSyncing} />

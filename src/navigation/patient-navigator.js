@@ -12,6 +12,8 @@ import { DownloadsScreen } from '@/screens/exercises/downloads-screen';
 import { ExerciseDetailScreen } from '@/screens/exercises/exercise-detail-screen';
 import { GuidedSessionScreen } from '@/screens/exercises/guided-session-screen';
 import { HelpScreen } from '@/screens/help/help-screen';
+import { MeasureResultScreen } from '@/screens/measure/measure-result-screen';
+import { MeasureScreen } from '@/screens/measure/measure-screen';
 import { SettingsScreen } from '@/screens/settings/settings-screen';
 import { selectOwnPatient } from '@/store/patients-slice';
 import { createAccountSubscriptions } from '@/sync/account-subscriptions';
@@ -41,6 +43,8 @@ export function PatientNavigator({ user }) {
       <Stack.Screen component={DiaryScreen} name={ROUTES.diary} options={{ gestureEnabled: false }} />
       <Stack.Screen component={DiarySavedScreen} name={ROUTES.diarySaved} />
       <Stack.Screen component={DiaryHistoryScreen} name={ROUTES.diaryHistory} />
+      <Stack.Screen component={MeasureScreen} name={ROUTES.measure} options={{ gestureEnabled: false }} />
+      <Stack.Screen component={MeasureResultScreen} name={ROUTES.measureResult} />
     </ScreenStack>
   );
 }

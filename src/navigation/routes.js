@@ -21,6 +21,7 @@ export const ROUTES = {
   learn: 'Learn',
   calls: 'Calls',
   measure: 'Measure',
+  measureResult: 'MeasureResult',
   diary: 'Diary',
   diaryHistory: 'DiaryHistory',
   diarySaved: 'DiarySaved',

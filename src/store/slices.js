@@ -11,6 +11,7 @@ import { outboxSlice } from '@/store/outbox-slice';
 import { patientsSlice } from '@/store/patients-slice';
 import { planRecords } from '@/store/plans-slice';
 import { revisionsSlice } from '@/store/revisions-slice';
+import { romRecords } from '@/store/rom-slice';
 import { rosterSlice } from '@/store/roster-slice';
 import { sessionSlice } from '@/store/session-slice';
 import { studySlice } from '@/store/study-slice';
@@ -25,6 +26,7 @@ export const ACCOUNT_SLICES = [
   guidedSessionSlice,
   patientsSlice,
   planRecords.slice,
+  romRecords.slice,
   revisionsSlice,
   rosterSlice,
   sessionSlice,

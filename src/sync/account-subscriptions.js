@@ -1,4 +1,5 @@
 import { createOpenConsultationsSubscription } from '@/sync/consultations-subscriptions';
+import { createReadingsSubscription } from '@/sync/rom-subscriptions';
 import {
   createCaseloadSubscriptions,
   createDiarySubscriptions,
@@ -19,6 +20,7 @@ const createFamilySubscriptions = (user) => [
 const createPatientSubscriptions = (user) => [
   ...createFamilySubscriptions(user),
   ...createDiarySubscriptions(user.patientId),
+  createReadingsSubscription(user.patientId),
 ];
 
 const createProviderSubscriptions = (user) => [

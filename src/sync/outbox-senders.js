@@ -4,4 +4,5 @@ import { writeRecord } from '@/api/records-api';
 export const OUTBOX_SENDERS = {
   diaryEntries: { send: writeRecord },
   exerciseLogs: { send: writeRecord },
+  romReadings: { send: writeRecord },
 };

@@ -4,6 +4,7 @@ import { ConnectionControls } from './connection-controls';
 import { DeviceControls } from './device-controls';
 import { FontScaleControls } from './font-scale-controls';
 import { MediaPickerControls, MediaStoreControls } from './media-controls';
+import { MotionControls } from './motion-controls';
 import { NotificationControls, ReminderControls } from './notification-controls';
 import { PermissionControls } from './permission-controls';
 import { ShareControls } from './share-controls';
@@ -18,6 +19,7 @@ export const CONTROL_GROUPS = [
   NotificationControls,
   ReminderControls,
   FontScaleControls,
+  MotionControls,
   SpeechControls,
   ShareControls,
   MediaStoreControls,

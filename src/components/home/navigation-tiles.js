@@ -29,6 +29,7 @@ export function NavigationTiles({ today }) {
           routeName={ROUTES.diary}
           title={t('diary:titles.general')}
         />
+        <NavigationTile icon="angle-acute" routeName={ROUTES.measure} title={t('tiles.measure')} />
       </Row>
     </>
   );

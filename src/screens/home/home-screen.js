@@ -7,8 +7,10 @@ import { DiaryStatusCard } from '@/components/home/diary-status-card';
 import { HomeHero } from '@/components/home/home-hero';
 import { NavigationTiles } from '@/components/home/navigation-tiles';
 import { TodayExercises } from '@/components/home/today-exercises';
+import { Row } from '@/components/layout';
 import { NotificationPromptCard } from '@/components/notifications/notification-prompt-card';
 import { ReadOnlyNotice } from '@/components/read-only-notice';
+import { LatestReadingCard } from '@/components/rom/latest-reading-card';
 import { TabHeader } from '@/components/screen-header';
 import { useSubscriptions } from '@/hooks/use-subscriptions';
 import { useToday } from '@/hooks/use-today';
@@ -30,6 +32,9 @@ export function HomeScreen() {
     >
       <ReadOnlyNotice patient={patient} />
       {user.role === 'patient' ? <DiaryStatusCard patient={patient} today={today} /> : null}
+      <Row align="stretch" gap="sm" wrap>
+        {user.role === 'patient' ? <LatestReadingCard patient={patient} today={today} /> : null}
+      </Row>
       <NotificationPromptCard />
       <TodayExercises patient={patient} today={today} />
       <NavigationTiles today={today} />

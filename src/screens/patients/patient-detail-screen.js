@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { AssignedPatientGuard } from '@/components/patients/assigned-patient-guard';
 import { DiaryTab } from '@/components/patients/diary-tab';
 import { PlanTab } from '@/components/plan/plan-tab';
+import { RomTab } from '@/components/rom/rom-tab';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
 import { SectionTabs } from '@/components/section-tabs';
 import { useQuarterHourTime } from '@/hooks/use-quarter-hour-time';
 import { useSubscriptions } from '@/hooks/use-subscriptions';
+import { createReadingsSubscription } from '@/sync/rom-subscriptions';
 import { createDiarySubscriptions, createPlansSubscription } from '@/sync/subscriptions';
 
 export function PatientDetailScreen({ navigation, route }) {
@@ -36,11 +38,16 @@ function PatientDetail({ patient, selectedTab, onSelectTab }) {
     count: Math.abs(surgeryDayCount),
   });
 
-  const isSyncing = useSubscriptions([createPlansSubscription(patient.id), ...createDiarySubscriptions(patient.id)]);
+  const isSyncing = useSubscriptions([
+    createPlansSubscription(patient.id),
+    ...createDiarySubscriptions(patient.id),
+    createReadingsSubscription(patient.id),
+  ]);
 
   const tabs = [
     { value: 'plan', label: t('detail.tabs.plan'), Content: PlanTab },
     { value: 'diary', label: t('detail.tabs.diary'), Content: DiaryTab },
+    { value: 'rom', label: t('detail.tabs.rom'), Content: RomTab },
   ];
   const { Content } = tabs.find((tab) => tab.value === selectedTab);
 
