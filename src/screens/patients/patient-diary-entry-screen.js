@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import { DiaryEntryDetail, ExerciseResults } from '@/components/diary/diary-entry-detail';
 import { Notice } from '@/components/notice';
 import { AssignedPatientGuard } from '@/components/patients/assigned-patient-guard';
+import { EntryRevisions } from '@/components/patients/entry-revisions';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
 import { selectDiaryEntry } from '@/store/diary-slice';
@@ -13,6 +14,7 @@ export function PatientDiaryEntryScreen({ route }) {
   const { t } = useTranslation('patients');
   const { date, patientId } = route.params;
   const entry = useSelector((state) => selectDiaryEntry(state, patientId, date));
+  const isEdited = Boolean(entry) && entry.updatedAt > entry.createdAt;
 
   return (
     <AssignedPatientGuard patientId={patientId}>
@@ -20,6 +22,7 @@ export function PatientDiaryEntryScreen({ route }) {
         <Screen
           header={<ScreenHeader subtitle={patient.displayName} title={formatDate(date, 'weekdayDayMonthLong')} />}
         >
+          {isEdited ? <EntryRevisions date={date} patientId={patientId} /> : null}
           {entry ? (
             <DiaryEntryDetail entry={entry} patientId={patientId} />
           ) : (

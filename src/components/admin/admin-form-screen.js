@@ -1,0 +1,40 @@
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { CredentialsScreen } from '@/components/admin/credentials-screen';
+import { Button } from '@/components/button';
+import { Column } from '@/components/layout';
+import { ErrorNotice } from '@/components/notice';
+import { Screen } from '@/components/screen';
+import { ScreenHeader } from '@/components/screen-header';
+import { FieldError } from '@/forms/form-field';
+
+/** The frame of every admin form. adminForm is the result of useAdminForm, and `children` are the fields. */
+export function AdminFormScreen({ adminForm, children, isDestructive = false, submitLabel, subtitle, title }) {
+  const { t } = useTranslation('admin');
+  const { closeScreen, control, credentials, isSubmitting, submit, submitError } = adminForm;
+  const errorCount = Object.keys(useFormState({ control }).errors).length;
+
+  if (credentials) {
+    return <CredentialsScreen credentials={credentials} onDone={closeScreen} />;
+  }
+
+  const footer = (
+    <Column gap="xs">
+      <FieldError label={title} message={errorCount > 0 ? t('form.invalid', { count: errorCount }) : null} />
+      <ErrorNotice error={submitError} />
+      <Button
+        isBusy={isSubmitting}
+        title={submitLabel ?? title}
+        variant={isDestructive ? 'danger' : 'primary'}
+        onPress={submit}
+      />
+    </Column>
+  );
+
+  return (
+    <Screen footer={footer} header={<ScreenHeader leading="close" subtitle={subtitle} title={title} />}>
+      <Column gap="md">{children}</Column>
+    </Screen>
+  );
+}

@@ -1,0 +1,25 @@
+import { Card } from '@/components/card';
+import { Icon } from '@/components/icon';
+import { IconTile } from '@/components/icon-tile';
+import { Row } from '@/components/layout';
+import { Text } from '@/components/text';
+
+/** Lists what an action will do, before the admin confirms it. `effects` are sentences. */
+export function EffectsCard({ effects, icon, title, tone }) {
+  return (
+    <Card>
+      <Row gap="sm">
+        <IconTile icon={icon} tone={tone} />
+        <Text role="heading" variant="title3">
+          {title}
+        </Text>
+      </Row>
+      {effects.map((effect) => (
+        <Row key={effect} align="flex-start" gap="xxs">
+          <Icon color="textSecondary" name="circle-small" />
+          <Text>{effect}</Text>
+        </Row>
+      ))}
+    </Card>
+  );
+}
