@@ -1,0 +1,89 @@
+import { AppError } from '@/errors/app-error';
+
+export const MESSAGE_PAGE_SIZE = 50;
+
+const getMessagesPath = (patientId) => `patients/${patientId}/messages`;
+
+const getCursorsPath = (patientId) => `patients/${patientId}/readCursors`;
+
+export const createNewestMessagesQuery = (patientId) => ({
+  collection: getMessagesPath(patientId),
+  orderBy: [
+    ['sentAt', 'desc'],
+    ['__name__', 'desc'],
+  ],
+  limit: MESSAGE_PAGE_SIZE,
+});
+
+export const createThreadCursorsQuery = (patientId) => ({ collection: getCursorsPath(patientId) });
+
+export const createOwnCursorsQuery = (userId) => ({
+  collectionGroup: 'readCursors',
+  where: [['userId', '==', userId]],
+});
+
+export const readMessage = (firebase, { patientId, id }) =>
+  firebase.readDocument(`${getMessagesPath(patientId)}/${id}`);
+
+export const readMessagesBefore = (firebase, patientId, { id, sentAt }) =>
+  firebase.readDocuments({ ...createNewestMessagesQuery(patientId), startAfter: [sentAt, id] });
+
+export const countUnreadMessages = (firebase, userId, { lastReadAt, patientId }) =>
+  firebase.countDocuments({
+    collection: getMessagesPath(patientId),
+    where: [
+      ['sentAt', '>', lastReadAt],
+      ['senderId', '!=', userId],
+    ],
+    // Selects the index that starts with sentAt, so that only messages after lastReadAt are scanned.
+    orderBy: [['sentAt', 'asc']],
+  });
+
+/**
+ * Writes without reading first, because the rules deny a write that would replace a current document.
+ * Returns null after writing, or the stored document when isCurrent(storedDocument) explains the denial.
+ */
+async function writeUnlessCurrent(firebase, { fields, isCurrent, path, serverTimeField, signal }) {
+  async function writeDocument() {
+    if (signal.aborted) {
+      throw new AppError('cancelled', 'The item was removed, or the account changed, before the write');
+    }
+
+    await firebase.writeDocument(path, fields, { serverTimeField });
+
+    return null;
+  }
+
+  try {
+    return await writeDocument();
+  } catch (error) {
+    if (error.code !== 'permission-denied') {
+      throw error;
+    }
+
+    // A stale token is denied too.
+    await firebase.refreshToken();
+
+    const storedDocument = await firebase.readDocument(path);
+
+    return storedDocument && isCurrent(storedDocument) ? storedDocument : writeDocument();
+  }
+}
+
+/** Returns the stored message when an earlier attempt wrote it, and null otherwise. */
+export const writeMessage = (firebase, { patientId, id, fields }, signal) =>
+  writeUnlessCurrent(firebase, {
+    path: `${getMessagesPath(patientId)}/${id}`,
+    fields,
+    isCurrent: (storedMessage) => storedMessage.senderId === fields.senderId,
+    serverTimeField: 'sentAt',
+    signal,
+  });
+
+export const writeReadCursor = ({ firebase }, { ownerId, patientId, fields: { lastReadAt } }, signal) =>
+  writeUnlessCurrent(firebase, {
+    path: `${getCursorsPath(patientId)}/${ownerId}`,
+    fields: { userId: ownerId, patientId, lastReadAt },
+    isCurrent: (storedCursor) => storedCursor.lastReadAt >= lastReadAt,
+    signal,
+  });
