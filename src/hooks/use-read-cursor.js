@@ -1,0 +1,43 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { AppState } from 'react-native';
+import { useSelector, useStore } from 'react-redux';
+
+import { selectThread } from '@/store/messages-slice';
+import { markThreadRead, selectHasLoadedCursors } from '@/store/read-cursors-slice';
+import { selectUnreadMessages } from '@/store/unread-messages';
+import { subscribeToForeground } from '@/utils/subscribe-to-foreground';
+
+const HIDDEN_APP_STATES = ['background', 'inactive'];
+
+/**
+ * Marks the thread read while isNewestShown, its screen is focused and the app is in the foreground.
+ * Returns the id of the first message that was unread during this visit.
+ */
+export function useReadCursor(patientId, isNewestShown) {
+  const store = useStore();
+  const hasLoadedCursors = useSelector(selectHasLoadedCursors);
+  const newestSentAt = useSelector((state) => selectThread(state, patientId).newestPage[0]?.sentAt ?? 0);
+  const [firstUnreadId, setFirstUnreadId] = useState(null);
+
+  useFocusEffect(
+    useCallback(() => {
+      function markIfShown() {
+        if (isNewestShown && hasLoadedCursors && !HIDDEN_APP_STATES.includes(AppState.currentState)) {
+          const oldestUnreadId = selectUnreadMessages(store.getState(), patientId).at(-1)?.id ?? null;
+
+          setFirstUnreadId((currentId) => currentId ?? oldestUnreadId);
+          store.dispatch(markThreadRead(patientId, newestSentAt));
+        }
+      }
+
+      markIfShown();
+
+      return subscribeToForeground(markIfShown);
+    }, [hasLoadedCursors, isNewestShown, newestSentAt, patientId, store]),
+  );
+
+  useFocusEffect(useCallback(() => () => setFirstUnreadId(null), []));
+
+  return firstUnreadId;
+}

@@ -1,0 +1,62 @@
+import { MAX_MESSAGE_DURATION_SEC } from '@bendwell/domain/media';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { useServices } from '@/services/services-context';
+
+const MAX_DURATION_SEC = MAX_MESSAGE_DURATION_SEC.voice;
+const LEVEL_COUNT = 32;
+
+/**
+ * Records while mounted, then passes a temporary file to onRecorded unless cancelRecording was called.
+ * Calls onClose, which must unmount it, at the limit, in the background and when the screen loses focus.
+ */
+export function useVoiceRecording({ onClose, onError, onRecorded }) {
+  const { audioPlayer, audioRecorder } = useServices();
+  const navigation = useNavigation();
+  const isCancelledRef = useRef(false);
+  const [progress, setProgress] = useState({ elapsedSec: 0, levels: Array(LEVEL_COUNT).fill(0) });
+  const closeRecorder = useEffectEvent(onClose);
+
+  const handleProgress = useEffectEvent(({ elapsedSec, level }) => {
+    setProgress(({ levels }) => ({ elapsedSec, levels: [...levels.slice(1), level] }));
+
+    if (elapsedSec >= MAX_DURATION_SEC) {
+      onClose();
+    }
+  });
+
+  async function keepRecording() {
+    const file = await audioRecorder.stopRecording();
+
+    await onRecorded({ ...file, durationSec: Math.min(file.durationSec, MAX_DURATION_SEC) });
+  }
+
+  const endRecording = useEffectEvent((startRequest) =>
+    startRequest.then(isCancelledRef.current ? audioRecorder.cancelRecording : keepRecording).catch(onError),
+  );
+
+  useEffect(() => {
+    const startRequest = audioPlayer
+      .stopPlayback()
+      .then(() => audioRecorder.startRecording({ onProgress: (event) => handleProgress(event) }));
+    const subscription = AppState.addEventListener('change', (appState) => appState !== 'active' && closeRecorder());
+    const removeBlurListener = navigation.addListener('blur', () => closeRecorder());
+
+    startRequest.catch(() => closeRecorder());
+
+    return () => {
+      subscription.remove();
+      removeBlurListener();
+      endRecording(startRequest);
+    };
+  }, [audioPlayer, audioRecorder, navigation]);
+
+  function cancelRecording() {
+    isCancelledRef.current = true;
+    onClose();
+  }
+
+  return { ...progress, cancelRecording };
+}
