@@ -1,12 +1,8 @@
-const OPEN_STATUSES = ['requested', 'scheduled'];
+import { buildTransition, canTransition } from '@bendwell/domain/consultations';
 
 export const readConsultations = (transaction, patientId) =>
   transaction.readDocuments({ collection: 'consultations', where: [['patientId', '==', patientId]] });
 
-export const isConsultationOpen = (consultation) => OPEN_STATUSES.includes(consultation.status);
+export const isConsultationOpen = (consultation) => canTransition(consultation, 'cancel');
 
-export const buildCancellation = ({ callerId, now }) => ({
-  status: 'cancelled',
-  cancelledBy: callerId,
-  updatedAt: now,
-});
+export const buildCancellation = ({ callerId, now }) => ({ ...buildTransition('cancel', now), cancelledBy: callerId });
