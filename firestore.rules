@@ -260,6 +260,59 @@ service cloud.firestore {
       allow list: if isEnrolled() && isCaller(resource.data.userId);
     }
 
+    match /consultations/{consultationId} {
+      function getConsultation() {
+        return get(/databases/$(database)/documents/consultations/$(consultationId)).data;
+      }
+
+      function isCallMember(consultation) {
+        return isEnrolled() && request.auth.uid in consultation.memberUserIds;
+      }
+
+      // Signalling is open for as long as Join is, so nothing is written after the server has deleted it.
+      function canSignal() {
+        let consultation = getConsultation();
+
+        return isCallMember(consultation)
+          && consultation.status == 'scheduled'
+          && request.time >= consultation.startAt - duration.value(10, 'm')
+          && request.time < consultation.endAt + duration.value(30, 'm');
+      }
+
+      function isSessionId(value) {
+        return value is string && value.matches('[0-9a-f-]{36}');
+      }
+
+      allow read: if isCallMember(resource.data);
+
+      match /participants/{userId} {
+        function isValidPresence(presence) {
+          return hasExactFields(presence, ['sessionId', 'isMuted', 'updatedAt'])
+            && (presence.sessionId == null || isSessionId(presence.sessionId))
+            && presence.isMuted is bool
+            && presence.updatedAt == request.time;
+        }
+
+        allow read: if isCallMember(getConsultation());
+        allow create, update: if isCaller(userId) && canSignal() && isValidPresence(request.resource.data);
+      }
+
+      match /signalingMessages/{messageId} {
+        function isValidSignal(message) {
+          return hasExactFields(message,
+              ['senderId', 'senderSessionId', 'recipientId', 'recipientSessionId', 'sequenceNumber', 'payload'])
+            && message.recipientId in getConsultation().memberUserIds
+            && isSessionId(message.senderSessionId)
+            && isSessionId(message.recipientSessionId)
+            && message.sequenceNumber is int
+            && message.payload is string && message.payload.size() <= 32000;
+        }
+
+        allow read: if isCallMember(getConsultation()) && isCaller(resource.data.recipientId);
+        allow create: if canSignal() && isCaller(request.resource.data.senderId) && isValidSignal(request.resource.data);
+      }
+    }
+
     match /exercises/{exerciseId} {
       allow read: if isEnrolled();
     }

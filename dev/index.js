@@ -8,8 +8,9 @@ import { registerApp } from '@/register-app';
 
 import { connectEmulators } from './connect-emulators';
 import { ENVIRONMENTS } from './environments';
+import { createFakeCallService } from './fakes/fake-call-service';
 
 const authPersistence = getReactNativePersistence(AsyncStorage);
 const firebase = createFirebaseClient(connectEmulators({ authPersistence, ports: ENVIRONMENTS.dev.ports }));
 
-registerApp(createNativeServices({ firebase }));
+registerApp({ ...createNativeServices({ firebase }), callService: createFakeCallService({ firebase }) });

@@ -19,5 +19,6 @@ const app = initializeApp();
 export const study = createFunctions({
   ...createFirebaseDependencies(app),
   messaging: getMessaging(app),
+  turnSettings: process.env,
   urlSigner: createS3UrlSigner(process.env),
 });

@@ -12,7 +12,7 @@ export function getChromiumPath() {
   return chromiumPath;
 }
 
-export const launchBrowser = () =>
+export const launchBrowser = (extraArguments = []) =>
   chromium.launch({
     args: [
       '--disable-gpu',
@@ -20,6 +20,7 @@ export const launchBrowser = () =>
       // Only loopback resolves, so neither the app nor Chromium's own services can reach another host.
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
       '--no-proxy-server',
+      ...extraArguments,
     ],
     executablePath: getChromiumPath(),
     // Playwright's handler would exit before runCommand has stopped the emulators.

@@ -1,3 +1,4 @@
+import { createFakeCallService } from './fake-call-service';
 import { createFakeClock } from './fake-clock';
 import { createFakeCrashReporter } from './fake-crash-reporter';
 import { FakeDateTimePicker } from './fake-date-time-picker';
@@ -16,6 +17,7 @@ export function createFakeServices({ fileBackend, firebase, networkMonitor = cre
 
   return {
     ...createFakeMediaServices({ clock, fileBackend, firebase, networkMonitor }),
+    callService: createFakeCallService({ firebase }),
     clock,
     crashReporter: createFakeCrashReporter(),
     DateTimePicker: FakeDateTimePicker,

@@ -17,6 +17,7 @@ export function createDevDependencies(app = initializeApp({ projectId: process.e
   return {
     ...firebaseDependencies,
     messaging: createFakeMessaging(firebaseDependencies.database),
+    turnSettings: { TURN_SECRET: 'emulator', TURN_URLS: 'turn:127.0.0.1:23478', ...process.env },
     urlSigner: createFakeUrlSigner(process.env.FAKE_MEDIA_STORE_URL),
   };
 }

@@ -51,7 +51,7 @@ export async function startMetro({ ports }) {
   await requestPreviewBundle(ports.preview);
 }
 
-async function exportPreview(outputDirectory) {
+async function exportPreview(outputDirectory, entryFile) {
   cpSync(resolveProjectPath(PUBLIC_DIRECTORY), outputDirectory, { recursive: true });
   writeRunId(outputDirectory);
   await runProcess({
@@ -59,7 +59,7 @@ async function exportPreview(outputDirectory) {
     args: [
       EXPO_CLI_PATH,
       'export:embed',
-      ...['--platform', 'web', '--dev', 'false', '--minify', 'false', '--entry-file', 'dev/preview/index.js'],
+      ...['--platform', 'web', '--dev', 'false', '--minify', 'false', '--entry-file', entryFile],
       ...['--bundle-output', path.join(outputDirectory, 'dev/preview/index.bundle'), '--assets-dest', outputDirectory],
     ],
     variables: EXPO_VARIABLES,
@@ -75,11 +75,11 @@ async function sendFile(directory, request, response) {
   response.writeHead(content ? 200 : 404, { 'Content-Type': contentType }).end(content);
 }
 
-/** Builds the preview in release mode and serves it from this process. */
-export async function startStaticPreview(environment) {
+/** Builds entryFile in release mode, and serves it from this process as the preview page's script. */
+export async function startStaticPreview(environment, entryFile = 'dev/preview/index.js') {
   const directory = resolveStatePath(environment, 'preview');
   const server = http.createServer((request, response) => sendFile(directory, request, response));
 
-  await exportPreview(directory);
+  await exportPreview(directory, entryFile);
   await once(server.listen(environment.ports.preview, HOST), 'listening');
 }

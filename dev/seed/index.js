@@ -2,6 +2,7 @@ import { withFunctionTriggersDisabled } from '@firebase/rules-unit-testing';
 
 import { createDevDependencies } from '../functions/dev-dependencies.js';
 import { buildDemoStudy } from './demo-study.js';
+import { seedConsultations } from './steps/consultations.js';
 import { seedContent } from './steps/content.js';
 import { seedDiaries } from './steps/diaries.js';
 import { seedExerciseLogs } from './steps/exercise-logs.js';
@@ -22,6 +23,7 @@ const STEPS = [
   seedDiaries,
   seedExerciseLogs,
   seedRomReadings,
+  seedConsultations,
   seedStatuses,
 ];
 

@@ -1,5 +1,6 @@
 import { createAccountFunctions } from './accounts/index.js';
 import { createAuditFunctions } from './audit/index.js';
+import { createCallFunctions } from './calls/index.js';
 import { createExportFunctions } from './export/index.js';
 import { createFlagFunctions } from './flags/index.js';
 import { createMediaFunctions } from './media/index.js';
@@ -13,6 +14,7 @@ import { createStaffFunctions } from './staff/index.js';
 export const createFunctions = (dependencies) => ({
   ...createAccountFunctions(dependencies),
   ...createAuditFunctions(dependencies),
+  ...createCallFunctions(dependencies),
   ...createExportFunctions(dependencies),
   ...createFlagFunctions(dependencies),
   ...createMediaFunctions(dependencies),

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { createCallService } from '@/adapters/call-service';
 import { createCrashReporter } from '@/adapters/crash-reporter';
 import { DateTimePicker } from '@/adapters/date-time-picker';
 import { fileSystem } from '@/adapters/file-system';
@@ -21,6 +22,7 @@ export function createNativeServices({ firebase, sentryDsn }) {
   const crashReporter = createCrashReporter({ dsn: sentryDsn });
 
   return {
+    callService: createCallService({ crashReporter, firebase }),
     clock,
     crashReporter,
     DateTimePicker,

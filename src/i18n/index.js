@@ -1,4 +1,5 @@
 import { createInstance } from 'i18next';
+import moment from 'moment';
 import { initReactI18next } from 'react-i18next';
 
 import admin from '@/i18n/en/admin.json';
@@ -53,3 +54,6 @@ i18n.use(initReactI18next).init({
     },
   },
 });
+
+// A refusal from the server carries instants, which "{{startAt, time}}" shows in this phone's time zone.
+i18n.services.formatter.add('time', (instant) => moment(instant).format(i18n.t('dates.formats.time')));

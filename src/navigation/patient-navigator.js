@@ -5,6 +5,10 @@ import { PatientTabs } from '@/navigation/patient-tabs';
 import { ROUTES } from '@/navigation/routes';
 import { ScreenStack, Stack } from '@/navigation/screen-stack';
 import { AccountLoadingScreen } from '@/screens/auth/account-loading-screen';
+import { CallScreen } from '@/screens/calls/call-screen';
+import { CallsScreen } from '@/screens/calls/calls-screen';
+import { ConsultationScreen } from '@/screens/calls/consultation-screen';
+import { RequestConsultationScreen } from '@/screens/calls/request-consultation-screen';
 import { DiaryHistoryScreen } from '@/screens/diary/diary-history-screen';
 import { DiarySavedScreen } from '@/screens/diary/diary-saved-screen';
 import { DiaryScreen } from '@/screens/diary/diary-screen';
@@ -43,6 +47,10 @@ export function PatientNavigator({ user }) {
       <Stack.Screen component={DiaryScreen} name={ROUTES.diary} options={{ gestureEnabled: false }} />
       <Stack.Screen component={DiarySavedScreen} name={ROUTES.diarySaved} />
       <Stack.Screen component={DiaryHistoryScreen} name={ROUTES.diaryHistory} />
+      <Stack.Screen component={CallsScreen} name={ROUTES.calls} />
+      <Stack.Screen component={RequestConsultationScreen} name={ROUTES.requestConsultation} />
+      <Stack.Screen component={ConsultationScreen} name={ROUTES.consultation} />
+      <Stack.Screen component={CallScreen} name={ROUTES.call} options={{ gestureEnabled: false }} />
       <Stack.Screen component={MeasureScreen} name={ROUTES.measure} options={{ gestureEnabled: false }} />
       <Stack.Screen component={MeasureResultScreen} name={ROUTES.measureResult} />
     </ScreenStack>

@@ -3,6 +3,11 @@ import { ADMIN_SCREENS } from '@/navigation/admin-screens';
 import { ProviderTabs } from '@/navigation/provider-tabs';
 import { ROUTES } from '@/navigation/routes';
 import { ScreenStack, Stack } from '@/navigation/screen-stack';
+import { CallScreen } from '@/screens/calls/call-screen';
+import { ConsultationScreen } from '@/screens/calls/consultation-screen';
+import { DeclineRequestScreen } from '@/screens/calls/decline-request-screen';
+import { PatientPickerScreen } from '@/screens/calls/patient-picker-screen';
+import { ScheduleCallScreen } from '@/screens/calls/schedule-call-screen';
 import { PatientDetailScreen } from '@/screens/patients/patient-detail-screen';
 import { PatientDiaryEntryScreen } from '@/screens/patients/patient-diary-entry-screen';
 import { ExercisePickerScreen } from '@/screens/plan/exercise-picker-screen';
@@ -23,6 +28,11 @@ export function ProviderNavigator({ user }) {
       <Stack.Screen component={PlanEditorScreen} name={ROUTES.planEditor} />
       <Stack.Screen component={PlanVersionScreen} name={ROUTES.planVersion} />
       <Stack.Screen component={ExercisePickerScreen} name={ROUTES.exercisePicker} />
+      <Stack.Screen component={ScheduleCallScreen} name={ROUTES.scheduleCall} />
+      <Stack.Screen component={PatientPickerScreen} name={ROUTES.patientPicker} />
+      <Stack.Screen component={DeclineRequestScreen} name={ROUTES.declineRequest} />
+      <Stack.Screen component={ConsultationScreen} name={ROUTES.consultation} />
+      <Stack.Screen component={CallScreen} name={ROUTES.call} options={{ gestureEnabled: false }} />
       {user.isAdmin ? ADMIN_SCREENS : null}
     </ScreenStack>
   );

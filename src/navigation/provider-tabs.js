@@ -4,12 +4,15 @@ import { useSelector } from 'react-redux';
 import { ROUTES } from '@/navigation/routes';
 import { ScreenTabs, Tab } from '@/navigation/screen-tabs';
 import { AdminScreen } from '@/screens/admin/admin-screen';
+import { ProviderCallsScreen } from '@/screens/calls/provider-calls-screen';
 import { PatientListScreen } from '@/screens/patients/patient-list-screen';
+import { selectConsultationRequests } from '@/store/consultations-slice';
 import { selectIsAdmin } from '@/store/session-slice';
 
 export function ProviderTabs() {
   const { t } = useTranslation();
   const isAdmin = useSelector(selectIsAdmin);
+  const requestCount = useSelector(selectConsultationRequests).length;
 
   return (
     <ScreenTabs>
@@ -17,6 +20,11 @@ export function ProviderTabs() {
         component={PatientListScreen}
         name={ROUTES.patients}
         options={{ icon: 'account-group', title: t('tabs.patients') }}
+      />
+      <Tab.Screen
+        component={ProviderCallsScreen}
+        name={ROUTES.calls}
+        options={{ badgeCount: requestCount, icon: 'video', title: t('tabs.calls') }}
       />
       {isAdmin ? (
         <Tab.Screen

@@ -7,6 +7,8 @@ export const ROUTES = {
   // Every role
   tabs: 'Tabs',
   settings: 'Settings',
+  consultation: 'Consultation',
+  call: 'Call',
   mediaViewer: 'MediaViewer',
 
   // Patient and family
@@ -20,6 +22,7 @@ export const ROUTES = {
   messages: 'Messages',
   learn: 'Learn',
   calls: 'Calls',
+  requestConsultation: 'RequestConsultation',
   measure: 'Measure',
   measureResult: 'MeasureResult',
   diary: 'Diary',
@@ -36,6 +39,9 @@ export const ROUTES = {
   planEditor: 'PlanEditor',
   planVersion: 'PlanVersion',
   exercisePicker: 'ExercisePicker',
+  scheduleCall: 'ScheduleCall',
+  patientPicker: 'PatientPicker',
+  declineRequest: 'DeclineRequest',
 
   // Admin
   participants: 'Participants',

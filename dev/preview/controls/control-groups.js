@@ -1,4 +1,5 @@
 import { AccountControls } from './account-controls';
+import { CallControls } from './call-controls';
 import { ClockControls } from './clock-controls';
 import { ConnectionControls } from './connection-controls';
 import { DeviceControls } from './device-controls';
@@ -25,4 +26,5 @@ export const CONTROL_GROUPS = [
   MediaStoreControls,
   MediaPickerControls,
   PermissionControls,
+  CallControls,
 ];

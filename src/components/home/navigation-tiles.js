@@ -30,6 +30,7 @@ export function NavigationTiles({ today }) {
           title={t('diary:titles.general')}
         />
         <NavigationTile icon="angle-acute" routeName={ROUTES.measure} title={t('tiles.measure')} />
+        <NavigationTile icon="video-outline" routeName={ROUTES.calls} title={t('tabs.calls')} />
       </Row>
     </>
   );

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import { NextCallCard } from '@/components/calls/next-call-card';
 import { HelpLinkCard } from '@/components/help/help-link-card';
 import { HeroScreen } from '@/components/hero-screen';
 import { DiaryStatusCard } from '@/components/home/diary-status-card';
@@ -35,6 +36,7 @@ export function HomeScreen() {
       <Row align="stretch" gap="sm" wrap>
         {user.role === 'patient' ? <LatestReadingCard patient={patient} today={today} /> : null}
       </Row>
+      <NextCallCard patient={patient} />
       <NotificationPromptCard />
       <TodayExercises patient={patient} today={today} />
       <NavigationTiles today={today} />

@@ -1,6 +1,7 @@
 import { countDaysBetween, getDateInTimeZone } from '@bendwell/domain/time';
 import { useTranslation } from 'react-i18next';
 
+import { CallsTab } from '@/components/calls/calls-tab';
 import { AssignedPatientGuard } from '@/components/patients/assigned-patient-guard';
 import { DiaryTab } from '@/components/patients/diary-tab';
 import { PlanTab } from '@/components/plan/plan-tab';
@@ -48,6 +49,7 @@ function PatientDetail({ patient, selectedTab, onSelectTab }) {
     { value: 'plan', label: t('detail.tabs.plan'), Content: PlanTab },
     { value: 'diary', label: t('detail.tabs.diary'), Content: DiaryTab },
     { value: 'rom', label: t('detail.tabs.rom'), Content: RomTab },
+    { value: 'calls', label: t('tabs.calls'), Content: CallsTab },
   ];
   const { Content } = tabs.find((tab) => tab.value === selectedTab);
 
