@@ -1,3 +1,5 @@
+import { createFakeAudioPlayer } from './fake-audio-player';
+import { createFakeAudioRecorder } from './fake-audio-recorder';
 import { createFakeCallService } from './fake-call-service';
 import { createFakeClock } from './fake-clock';
 import { createFakeCrashReporter } from './fake-crash-reporter';
@@ -17,6 +19,8 @@ export function createFakeServices({ fileBackend, firebase, networkMonitor = cre
 
   return {
     ...createFakeMediaServices({ clock, fileBackend, firebase, networkMonitor }),
+    audioPlayer: createFakeAudioPlayer(),
+    audioRecorder: createFakeAudioRecorder({ clock, fileBackend }),
     callService: createFakeCallService({ firebase }),
     clock,
     crashReporter: createFakeCrashReporter(),

@@ -8,6 +8,7 @@ import { createBrowserFileBackend } from '../fakes/browser-file-backend';
 import { createFakeNetworkMonitor } from '../fakes/fake-network-monitor';
 import { createFakeServices } from '../fakes/fake-services';
 import { createSimulatedConnection } from '../fakes/simulated-connection';
+import { createBrowserAudioPlayer } from './browser-audio-player';
 import { addBrowserSpeech } from './browser-speech';
 import { createBrowserStorage, persistValue } from './browser-storage';
 import { startNotificationDelivery } from './notification-delivery';
@@ -30,6 +31,7 @@ export function createPreview() {
 
   const services = {
     ...fakes,
+    audioPlayer: createBrowserAudioPlayer(),
     crashReporter: { captureError: (error, { source }) => console.error(`Crash report from ${source}:`, error) },
     keyValueStorage: createBrowserStorage(appName),
     speechSynthesizer: addBrowserSpeech(fakes.speechSynthesizer),

@@ -6,6 +6,7 @@ import { seedConsultations } from './steps/consultations.js';
 import { seedContent } from './steps/content.js';
 import { seedDiaries } from './steps/diaries.js';
 import { seedExerciseLogs } from './steps/exercise-logs.js';
+import { seedMessages } from './steps/messages.js';
 import { seedPatients } from './steps/patients.js';
 import { seedPlans } from './steps/plans.js';
 import { seedRomReadings } from './steps/rom-readings.js';
@@ -23,6 +24,7 @@ const STEPS = [
   seedDiaries,
   seedExerciseLogs,
   seedRomReadings,
+  seedMessages,
   seedConsultations,
   seedStatuses,
 ];

@@ -4,6 +4,7 @@ import { createCallFunctions } from './calls/index.js';
 import { createExportFunctions } from './export/index.js';
 import { createFlagFunctions } from './flags/index.js';
 import { createMediaFunctions } from './media/index.js';
+import { createMessageFunctions } from './messages/index.js';
 import { createNotificationFunctions } from './notifications/index.js';
 import { createParticipantFunctions } from './participants/index.js';
 import { createPlanFunctions } from './plans/index.js';
@@ -18,6 +19,7 @@ export const createFunctions = (dependencies) => ({
   ...createExportFunctions(dependencies),
   ...createFlagFunctions(dependencies),
   ...createMediaFunctions(dependencies),
+  ...createMessageFunctions(dependencies),
   ...createNotificationFunctions(dependencies),
   ...createParticipantFunctions(dependencies),
   ...createPlanFunctions(dependencies),

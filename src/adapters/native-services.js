@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { createAudioPlayer } from '@/adapters/audio-player';
+import { createAudioRecorder } from '@/adapters/audio-recorder';
 import { createCallService } from '@/adapters/call-service';
 import { createCrashReporter } from '@/adapters/crash-reporter';
 import { DateTimePicker } from '@/adapters/date-time-picker';
@@ -22,6 +24,8 @@ export function createNativeServices({ firebase, sentryDsn }) {
   const crashReporter = createCrashReporter({ dsn: sentryDsn });
 
   return {
+    audioPlayer: createAudioPlayer(),
+    audioRecorder: createAudioRecorder(),
     callService: createCallService({ crashReporter, firebase }),
     clock,
     crashReporter,

@@ -7,7 +7,7 @@ import { Touchable } from '@/components/touchable';
 import { FONTS, makeStyles, RADII, SPACING, TYPOGRAPHY, useColors } from '@/theme';
 
 /** A bordered TextInput. `trailing` is a unit or a link inside the border. */
-export function InputBox({ hasError = false, icon, style, trailing, onBlur, ...props }) {
+export function InputBox({ hasError = false, icon, inputStyle, style, trailing, onBlur, ...props }) {
   const styles = useStyles();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
@@ -22,7 +22,7 @@ export function InputBox({ hasError = false, icon, style, trailing, onBlur, ...p
       {icon ? <Icon color="textSecondary" name={icon} /> : null}
       <TextInput
         placeholderTextColor={colors.textSecondary}
-        style={[styles.input, props.multiline && styles.multiline]}
+        style={[styles.input, props.multiline && styles.multiline, inputStyle]}
         onBlur={handleBlur}
         onFocus={() => setIsFocused(true)}
         {...props}

@@ -2,6 +2,7 @@ import { isReadOnly } from '@bendwell/domain/patients';
 import { createSelector } from '@reduxjs/toolkit';
 
 import { selectPatients, selectSummariesById } from '@/store/patients-slice';
+import { selectUnreadCountsByPatientId } from '@/store/unread-messages';
 
 // A patient and their summary arrive on separate listeners.
 const EMPTY_SUMMARY = {
@@ -50,6 +51,10 @@ function compareByPriority(first, second) {
 }
 
 /** A row for each of the provider's patients, most urgent first. */
-export const selectCaseload = createSelector([selectPatients, selectSummariesById], (patients, summariesById) =>
-  patients.map((patient) => createCaseloadRow(patient, summariesById[patient.id])).sort(compareByPriority),
+export const selectCaseload = createSelector(
+  [selectPatients, selectSummariesById, selectUnreadCountsByPatientId],
+  (patients, summariesById, unreadCountsByPatientId) =>
+    patients
+      .map((patient) => createCaseloadRow(patient, summariesById[patient.id], unreadCountsByPatientId[patient.id]))
+      .sort(compareByPriority),
 );

@@ -1,4 +1,5 @@
 import { createOpenConsultationsSubscription } from '@/sync/consultations-subscriptions';
+import { createMessagesSubscription, createOwnCursorsSubscription } from '@/sync/messages-subscriptions';
 import { createReadingsSubscription } from '@/sync/rom-subscriptions';
 import {
   createCaseloadSubscriptions,
@@ -14,6 +15,8 @@ const createFamilySubscriptions = (user) => [
   EXERCISES_SUBSCRIPTION,
   createOwnPatientSubscription(user.patientId),
   createPlansSubscription(user.patientId),
+  createMessagesSubscription(user.patientId),
+  createOwnCursorsSubscription(user.id),
   createOpenConsultationsSubscription(user.id),
 ];
 
@@ -27,6 +30,7 @@ const createProviderSubscriptions = (user) => [
   STUDY_SETTINGS_SUBSCRIPTION,
   EXERCISES_SUBSCRIPTION,
   ...createCaseloadSubscriptions(user.id),
+  createOwnCursorsSubscription(user.id),
   createOpenConsultationsSubscription(user.id),
 ];
 

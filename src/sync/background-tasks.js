@@ -5,15 +5,19 @@ import { startVideoDownloads } from '@/media/video-downloads';
 import { startDeviceSync } from '@/notifications/device-sync';
 import { startNotificationListeners } from '@/notifications/notification-listeners';
 import { startReminderSync } from '@/notifications/reminder-sync';
+import { startAttachmentCleanup } from '@/sync/attachment-cleanup';
 import { startConnectivitySync } from '@/sync/connectivity-sync';
 import { startOutboxRunner } from '@/sync/outbox-runner';
 import { OUTBOX_SENDERS } from '@/sync/outbox-senders';
 import { startSessionSync } from '@/sync/session-sync';
+import { startUnreadCounter } from '@/sync/unread-counter';
 
 // Each takes { services, store } and returns a function that stops it.
 const BACKGROUND_TASKS = [
   startConnectivitySync,
   startSessionSync,
+  startUnreadCounter,
+  startAttachmentCleanup,
   startMediaCleanup,
   startPosterDownloads,
   startVideoDownloads,

@@ -1,4 +1,5 @@
 const OPERATORS = {
+  '!=': (value, operand) => value !== operand,
   '<': (value, operand) => value < operand,
   '<=': (value, operand) => value <= operand,
   '==': (value, operand) => value === operand,
@@ -85,6 +86,7 @@ export function createStubFirebase({ documents = {}, getTime = Date.now, userId 
     getDocument: (path) => documentsByPath.get(path) ?? null,
     getListeners: () => [...listeners],
     setDocument,
+    setDocuments: (fieldsByPath) => Object.entries(fieldsByPath).forEach((entry) => setDocument(...entry)),
     setUserId,
 
     /** While stalled, no listener receives a snapshot. */

@@ -46,3 +46,8 @@ body::after {
     display: none;
   }
 }
+
+/* A multiline TextInput grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}

@@ -11,12 +11,14 @@ import { SectionHeading } from '@/components/section-heading';
 import { Text } from '@/components/text';
 import { ROUTES } from '@/navigation/routes';
 import { selectIsDiaryDue } from '@/store/diary-slice';
+import { selectTotalUnreadCount } from '@/store/unread-messages';
 import { SPACING } from '@/theme';
 import { formatBadgeLabel } from '@/utils/format-badge-label';
 
 export function NavigationTiles({ today }) {
   const { t } = useTranslation('home');
   const isDiaryDue = useSelector((state) => selectIsDiaryDue(state, today));
+  const unreadCount = useSelector(selectTotalUnreadCount);
 
   return (
     <>
@@ -30,6 +32,12 @@ export function NavigationTiles({ today }) {
           title={t('diary:titles.general')}
         />
         <NavigationTile icon="angle-acute" routeName={ROUTES.measure} title={t('tiles.measure')} />
+        <NavigationTile
+          badgeCount={unreadCount}
+          icon="message-text-outline"
+          routeName={ROUTES.messages}
+          title={t('tabs.messages')}
+        />
         <NavigationTile icon="video-outline" routeName={ROUTES.calls} title={t('tabs.calls')} />
       </Row>
     </>

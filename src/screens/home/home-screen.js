@@ -6,6 +6,7 @@ import { HelpLinkCard } from '@/components/help/help-link-card';
 import { HeroScreen } from '@/components/hero-screen';
 import { DiaryStatusCard } from '@/components/home/diary-status-card';
 import { HomeHero } from '@/components/home/home-hero';
+import { MessagesGlanceCard } from '@/components/home/messages-glance-card';
 import { NavigationTiles } from '@/components/home/navigation-tiles';
 import { TodayExercises } from '@/components/home/today-exercises';
 import { Row } from '@/components/layout';
@@ -35,6 +36,7 @@ export function HomeScreen() {
       {user.role === 'patient' ? <DiaryStatusCard patient={patient} today={today} /> : null}
       <Row align="stretch" gap="sm" wrap>
         {user.role === 'patient' ? <LatestReadingCard patient={patient} today={today} /> : null}
+        <MessagesGlanceCard patient={patient} />
       </Row>
       <NextCallCard patient={patient} />
       <NotificationPromptCard />

@@ -1,7 +1,9 @@
 import { countDaysBetween, getDateInTimeZone } from '@bendwell/domain/time';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
 import { CallsTab } from '@/components/calls/calls-tab';
+import { MessageThread } from '@/components/messages/message-thread';
 import { AssignedPatientGuard } from '@/components/patients/assigned-patient-guard';
 import { DiaryTab } from '@/components/patients/diary-tab';
 import { PlanTab } from '@/components/plan/plan-tab';
@@ -11,6 +13,8 @@ import { ScreenHeader } from '@/components/screen-header';
 import { SectionTabs } from '@/components/section-tabs';
 import { useQuarterHourTime } from '@/hooks/use-quarter-hour-time';
 import { useSubscriptions } from '@/hooks/use-subscriptions';
+import { selectUnreadCount } from '@/store/unread-messages';
+import { createThreadSubscriptions } from '@/sync/messages-subscriptions';
 import { createReadingsSubscription } from '@/sync/rom-subscriptions';
 import { createDiarySubscriptions, createPlansSubscription } from '@/sync/subscriptions';
 
@@ -39,16 +43,19 @@ function PatientDetail({ patient, selectedTab, onSelectTab }) {
     count: Math.abs(surgeryDayCount),
   });
 
+  const unreadCount = useSelector((state) => selectUnreadCount(state, patient.id));
   const isSyncing = useSubscriptions([
     createPlansSubscription(patient.id),
     ...createDiarySubscriptions(patient.id),
     createReadingsSubscription(patient.id),
+    ...(selectedTab === 'messages' ? createThreadSubscriptions(patient.id) : []),
   ]);
 
   const tabs = [
     { value: 'plan', label: t('detail.tabs.plan'), Content: PlanTab },
     { value: 'diary', label: t('detail.tabs.diary'), Content: DiaryTab },
     { value: 'rom', label: t('detail.tabs.rom'), Content: RomTab },
+    { value: 'messages', label: t('tabs.messages'), badgeCount: unreadCount, Content: MessageThread },
     { value: 'calls', label: t('tabs.calls'), Content: CallsTab },
   ];
   const { Content } = tabs.find((tab) => tab.value === selectedTab);
