@@ -1,24 +1,9 @@
 import { AppState } from 'react-native';
 
-import { createFakeServices } from '../../dev/fakes/fake-services';
-import { createNodeFileBackend } from '../../dev/fakes/node-file-backend';
 import { renderApp } from './render-app';
-import { BASE_DOCUMENTS, NOW, USER_IDS } from './sample-study';
-import { createStubFirebase } from './stub-firebase';
+import { createStubServices } from './stub-services';
 
-/** `role` is a key of USER_IDS, or null for nobody. `documents` add to or replace those of the sample study. */
-export function createStubServices(role, documents = {}) {
-  const firebase = createStubFirebase({
-    documents: { ...BASE_DOCUMENTS, ...documents },
-    getTime: () => services.clock.getTime(),
-    userId: USER_IDS[role],
-  });
-  const services = createFakeServices({ fileBackend: createNodeFileBackend(), firebase });
-
-  services.clock.setTime(NOW);
-
-  return services;
-}
+export { createStubServices };
 
 /** Renders the app without emulators, and waits for the role's first screen. */
 export async function openApp(role, documents) {

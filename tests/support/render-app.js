@@ -1,4 +1,4 @@
-import { configure, fireEvent, render, within } from '@testing-library/react-native';
+import { configure, fireEvent, render, waitFor, within } from '@testing-library/react-native';
 import { View } from 'react-native';
 
 import { App } from '@/app';
@@ -51,8 +51,12 @@ export function renderApp(services) {
     closeApp: () => showApps(apps.filter((app) => app.testId !== testId)),
     enterText: async (label, text) => fireEvent.changeText(await queries.findByLabelText(label), text),
 
+    waitUntilStored: (sliceName, text) =>
+      waitFor(() => expect(services.keyValueStorage.getValuesByKey()[`bendwell:${sliceName}`]).toContain(text)),
+
     /** Waits for an enabled control whose accessible name, or one of whose texts, is `name`. */
-    pressControl: async (name, role = 'button') =>
-      fireEvent.press(await queries.findByRole(role, { disabled: false, name })),
+    async pressControl(name, role = 'button') {
+      fireEvent.press(await queries.findByRole(role, { disabled: false, name }));
+    },
   };
 }

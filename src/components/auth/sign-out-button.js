@@ -20,6 +20,7 @@ export function SignOutButton({ variant = 'outline' }) {
   const requestConfirmation = useConfirmation();
   const showError = useErrorToast();
   const unsentCount = useSelector(selectUnsentCount);
+  const { isBusy, run: signOut } = useAsyncAction(() => dispatch(endSession()), { onError: showError });
 
   async function confirmSignOut() {
     const isConfirmed = await requestConfirmation({
@@ -32,11 +33,11 @@ export function SignOutButton({ variant = 'outline' }) {
     });
 
     if (isConfirmed) {
-      await dispatch(endSession());
+      await signOut();
     }
   }
 
-  const { isBusy, run } = useAsyncAction(confirmSignOut, { onError: showError });
-
-  return <Button icon="logout" isBusy={isBusy} title={t('signOut.button')} variant={variant} onPress={run} />;
+  return (
+    <Button icon="logout" isBusy={isBusy} title={t('signOut.button')} variant={variant} onPress={confirmSignOut} />
+  );
 }
