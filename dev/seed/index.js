@@ -9,6 +9,7 @@ import { seedExerciseLogs } from './steps/exercise-logs.js';
 import { seedMessages } from './steps/messages.js';
 import { seedPatients } from './steps/patients.js';
 import { seedPlans } from './steps/plans.js';
+import { seedRevisions } from './steps/revisions.js';
 import { seedRomReadings } from './steps/rom-readings.js';
 import { seedSettings } from './steps/settings.js';
 import { seedStaff } from './steps/staff.js';
@@ -22,6 +23,7 @@ const STEPS = [
   seedPatients,
   seedPlans,
   seedDiaries,
+  seedRevisions,
   seedExerciseLogs,
   seedRomReadings,
   seedMessages,
