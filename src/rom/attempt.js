@@ -29,6 +29,7 @@ export const createAttempt = (motion, countdownMs = COUNTDOWN_MS) => ({
   // Flexion only
   lastGainAngleDeg: 0,
   plateauStartMs: null,
+  releaseStartMs: null,
 
   // Extension only
   hasLeftZeroPose: false,

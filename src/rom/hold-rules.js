@@ -8,11 +8,13 @@ const MAX_RELEASE_DROP_DEG = 20;
 // Noise keeps raising the largest hold by fractions of a degree, which must not extend the attempt.
 const MIN_GAIN_DEG = 1;
 const PLATEAU_DURATION_MS = 4000;
+const MAX_HEEL_LIFT_DEG = 30;
+const HEEL_LIFT_RELEASE_MS = 2000;
 const MIN_TRANSFER_TILT_DEG = 6;
 
 function recordFlexionHold({ elapsedMs, heldAngleDeg, lastGainAngleDeg, plateauStartMs }, holdAngleDeg) {
   const hasGained = holdAngleDeg >= lastGainAngleDeg + MIN_GAIN_DEG;
-  const startMs = hasGained ? elapsedMs : (plateauStartMs ?? elapsedMs - HOLD_DURATION_MS);
+  const startMs = hasGained || plateauStartMs === null ? elapsedMs : plateauStartMs;
 
   return {
     heldAngleDeg: Math.max(heldAngleDeg ?? 0, holdAngleDeg),
@@ -20,7 +22,16 @@ function recordFlexionHold({ elapsedMs, heldAngleDeg, lastGainAngleDeg, plateauS
     isFinished: elapsedMs - startMs >= PLATEAU_DURATION_MS,
     lastGainAngleDeg: hasGained ? holdAngleDeg : lastGainAngleDeg,
     plateauStartMs: startMs,
+    releaseStartMs: null,
   };
+}
+
+// Flexion is unsigned, so a small hold can be the leg raised off the stool, and its release the start of the bend.
+function recordRelease({ elapsedMs, heldAngleDeg, releaseStartMs }) {
+  const startMs = releaseStartMs ?? elapsedMs;
+  const isFinished = heldAngleDeg > MAX_HEEL_LIFT_DEG || elapsedMs - startMs >= HEEL_LIFT_RELEASE_MS;
+
+  return { holdMs: 0, isFinished, plateauStartMs: null, releaseStartMs: startMs };
 }
 
 /** Keeps the largest hold, and finishes when the knee is released or stays still with no gain. */
@@ -30,10 +41,12 @@ function applyFlexionRule(attempt, { stableGravity, stableMs }) {
   const holdMs = holdAngleDeg >= MIN_FLEXION_HOLD_DEG ? stableMs : 0;
 
   if (heldAngleDeg !== null && heldAngleDeg - angleDeg >= Math.min(MAX_RELEASE_DROP_DEG, heldAngleDeg / 2)) {
-    return { isFinished: true };
+    return recordRelease(attempt);
   }
 
-  return holdMs < HOLD_DURATION_MS ? { holdMs, plateauStartMs: null } : recordFlexionHold(attempt, holdAngleDeg);
+  return holdMs < HOLD_DURATION_MS
+    ? { holdMs, plateauStartMs: null, releaseStartMs: null }
+    : recordFlexionHold(attempt, holdAngleDeg);
 }
 
 /** Takes the first hold that starts after the phone has left the thigh. */

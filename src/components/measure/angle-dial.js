@@ -8,7 +8,7 @@ import Svg, { Circle, Line, Path, Text as SvgText } from 'react-native-svg';
 import { Column } from '@/components/layout';
 import { Text } from '@/components/text';
 import { TYPOGRAPHY, useColors } from '@/theme';
-import { formatAngleDirection, formatAngleMagnitude, formatDegrees } from '@/utils/format-angles';
+import { formatAngleDirection, formatAngleMagnitude } from '@/utils/format-angles';
 
 const WIDTH = 342;
 const HEIGHT = 206;
@@ -34,7 +34,7 @@ export function AngleDial({ angleDeg, goalDeg, liveAngleDeg, motion }) {
   return (
     <View style={styles.dial}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
-        <DialFace goalDeg={goalDeg} liveAngleDeg={liveAngleDeg} {...ANGLE_RANGES[motion]} />
+        <DialFace goalDeg={goalDeg} liveAngleDeg={liveAngleDeg} motion={motion} />
       </View>
       <Column accessible align="center" style={styles.value}>
         <Text maxFontSizeMultiplier={1} variant="display">
@@ -55,8 +55,10 @@ function getDialPoint(fraction, radius) {
   return { x: CENTER.x - radius * Math.cos(Math.PI * fraction), y: CENTER.y - radius * Math.sin(Math.PI * fraction) };
 }
 
-const DialFace = memo(function DialFace({ goalDeg, liveAngleDeg, max, min }) {
+const DialFace = memo(function DialFace({ goalDeg, liveAngleDeg, motion }) {
+  const { t } = useTranslation('rom');
   const colors = useColors();
+  const { max, min } = ANGLE_RANGES[motion];
   const tickCount = (max - min) / TICK_STEP_DEG + 1;
   const fraction = useDerivedValue(() => interpolate(liveAngleDeg.get(), [min, max], [0, 1], 'clamp'));
   const arcProps = useAnimatedProps(() => ({ strokeDashoffset: ARC_LENGTH * (1 - fraction.get()) }));
@@ -78,8 +80,12 @@ const DialFace = memo(function DialFace({ goalDeg, liveAngleDeg, max, min }) {
       {Array.from({ length: tickCount }, (_, index) => (
         <Tick key={index} fraction={index / (tickCount - 1)} radii={[102, 110]} stroke={colors.controlBorder} />
       ))}
-      <DialLabel text={formatDegrees(min)} x={CENTER.x - RADIUS} y={HEIGHT - 5} />
-      <DialLabel text={formatDegrees(max)} x={CENTER.x + RADIUS} y={HEIGHT - 5} />
+      <DialLabel
+        text={t('live.min', { angleDeg: Math.abs(min), context: motion })}
+        x={CENTER.x - RADIUS}
+        y={HEIGHT - 5}
+      />
+      <DialLabel text={t('live.max', { angleDeg: max, context: motion })} x={CENTER.x + RADIUS} y={HEIGHT - 5} />
       {goalDeg === null ? null : <GoalMarker fraction={(goalDeg - min) / (max - min)} goalDeg={goalDeg} />}
       <AnimatedCircle animatedProps={thumbProps} fill={colors.surface} r={13} stroke={colors.primary} strokeWidth={4} />
     </Svg>
@@ -90,7 +96,7 @@ function GoalMarker({ fraction, goalDeg }) {
   const { t } = useTranslation('rom');
   const colors = useColors();
   // Near the ends of the arc, the label has no room beside its marker.
-  const labelFraction = Math.min(Math.max(fraction, 0.27), 0.73);
+  const labelFraction = Math.min(Math.max(fraction, 0.23), 0.77);
   const { x, y } = getDialPoint(labelFraction, RADIUS + 27);
   const offsetX = -0.9 * GOAL_LABEL_HALF_WIDTH * Math.cos(Math.PI * labelFraction);
 
