@@ -9,13 +9,14 @@ const getNextMinute = (now) => now - (now % MINUTE_MS) + MINUTE_MS;
 /** Returns the time in epoch ms, and re-renders at getNextDeadline(now) and on return to the foreground. */
 export function useCurrentTime(getNextDeadline = getNextMinute) {
   const { clock } = useServices();
-  const [now, setNow] = useState(clock.getTime);
-  const deadline = getNextDeadline(now);
+  // Each reading is a new object, so that the timer restarts even when the time is unchanged.
+  const [reading, setReading] = useState(() => ({ now: clock.getTime() }));
+  const deadline = getNextDeadline(reading.now);
 
   useEffect(() => {
-    const readClock = () => setNow(clock.getTime());
+    const readClock = () => setReading({ now: clock.getTime() });
     // setTimeout overflows at about 25 days.
-    const delayMs = deadline > now ? Math.min(deadline - clock.getTime(), DAY_MS) : DAY_MS;
+    const delayMs = deadline > reading.now ? Math.min(deadline - clock.getTime(), DAY_MS) : DAY_MS;
     const timer = setTimeout(readClock, Math.max(delayMs, 1));
     const unsubscribe = subscribeToForeground(readClock);
 
@@ -23,7 +24,7 @@ export function useCurrentTime(getNextDeadline = getNextMinute) {
       clearTimeout(timer);
       unsubscribe();
     };
-  }, [clock, deadline, now]);
+  }, [clock, deadline, reading]);
 
-  return now;
+  return reading.now;
 }
