@@ -7,7 +7,6 @@ import {
   onMessage,
   onNotificationOpenedApp,
   onTokenRefresh,
-  registerDeviceForRemoteMessages,
   setBackgroundMessageHandler,
 } from '@react-native-firebase/messaging';
 
@@ -37,14 +36,7 @@ export function createPushMessaging() {
   return {
     deleteToken: () => deleteToken(messaging),
     getLaunchTap: async () => (await getInitialNotification(messaging))?.data ?? null,
-
-    async getToken() {
-      // iOS issues no token before this. On Android it does nothing.
-      await registerDeviceForRemoteMessages(messaging);
-
-      return getToken(messaging);
-    },
-
+    getToken: () => getToken(messaging),
     setBackgroundHandler: (handlePush) => setBackgroundMessageHandler(messaging, handlePush),
     /** Receives the pushes that arrive in the foreground, which the system does not display. */
     subscribeToPushes: (onPush) => onMessage(messaging, onPush),

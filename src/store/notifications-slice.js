@@ -1,6 +1,7 @@
 import { isReadOnly } from '@bendwell/domain/patients';
 import { DAY_MS } from '@bendwell/domain/time';
 import { createSlice } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 
 import { selectOwnPatient } from '@/store/patients-slice';
 import { selectUser, selectUserId } from '@/store/session-slice';
@@ -37,7 +38,9 @@ export const notificationsSlice = createSlice({
       state.registeredUserId = null;
     },
     exactCallRemindersChanged(state, { payload: consultationIds }) {
-      state.localReminderConsultationIds = consultationIds;
+      if (!shallowEqual(state.localReminderConsultationIds, consultationIds)) {
+        state.localReminderConsultationIds = consultationIds;
+      }
     },
     notificationKindSwitched(state, { payload: { isOn, kind, userId } }) {
       const otherKinds = (state.disabledKindsByUserId[userId] ?? []).filter((otherKind) => otherKind !== kind);

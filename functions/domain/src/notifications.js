@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { idSchema } from './schemas.js';
 
 /** The kinds that a user sees. Each has a switch. */
-export const NOTIFICATION_KINDS = ['newMessage', 'callScheduled', 'callReminder', 'diaryReminder'];
+const NOTIFICATION_KINDS = ['newMessage', 'callScheduled', 'callReminder', 'diaryReminder'];
 
 /** The Android channel of each kind. */
 export const CHANNEL_IDS_BY_KIND = {

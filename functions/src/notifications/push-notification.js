@@ -1,4 +1,4 @@
-import { warn } from 'firebase-functions/logger';
+import { logger } from 'firebase-functions/logger';
 import { randomUUID } from 'node:crypto';
 
 import { buildPushMessage } from './build-push-message.js';
@@ -22,7 +22,7 @@ async function pushToDevice({ database, messaging, now }, { id, pushToken, userI
       await deleteDeviceIfUnchanged(database, id, 'pushToken', pushToken);
     } else {
       // The SDK has already retried. Rethrowing would repeat the trigger, and alert every other device again.
-      warn(`The ${data.kind} push to user ${userId} failed with code ${error.code}.`);
+      logger.warn(`The ${data.kind} push to user ${userId} failed with code ${error.code}.`);
     }
   }
 }

@@ -8,7 +8,6 @@ import { Row } from '@/components/layout';
 import { AllowNotificationsButton } from '@/components/notifications/allow-notifications-button';
 import { Text } from '@/components/text';
 import { useQuarterHourTime } from '@/hooks/use-quarter-hour-time';
-import { DIARY_REMINDER_TIME } from '@/notifications/build-reminders';
 import {
   notificationPromptDismissed,
   selectIsPromptDue,
@@ -35,9 +34,7 @@ export function NotificationPromptCard() {
   return (
     <Card>
       <CardHeading icon={ICONS_BY_STATUS[status]} title={t(`prompt.titles.${status}`, { context: role })} />
-      <Text>
-        {t(`prompt.messages.${status}`, { reason: t(`prompt.reasons.${role}`, { time: DIARY_REMINDER_TIME }) })}
-      </Text>
+      <Text>{t(`prompt.messages.${status}`, { reason: t(`prompt.reasons.${role}`) })}</Text>
       <Row gap="xs" wrap>
         <AllowNotificationsButton style={styles.button} variant="tonal" />
         <Button
