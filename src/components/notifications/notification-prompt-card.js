@@ -19,7 +19,7 @@ import { selectUser } from '@/store/session-slice';
 const ICONS_BY_STATUS = { denied: 'bell-off-outline', undetermined: 'bell-ring-outline' };
 
 /** Gives the reason for notifications before the system's prompt, which iOS shows only once. */
-export function NotificationPromptCard() {
+export function NotificationPromptCard({ style }) {
   const { t } = useTranslation('notifications');
   const dispatch = useDispatch();
   const now = useQuarterHourTime();
@@ -32,7 +32,7 @@ export function NotificationPromptCard() {
   }
 
   return (
-    <Card>
+    <Card style={style}>
       <CardHeading icon={ICONS_BY_STATUS[status]} title={t(`prompt.titles.${status}`, { context: role })} />
       <Text>{t(`prompt.messages.${status}`, { reason: t(`prompt.reasons.${role}`) })}</Text>
       <Row gap="xs" wrap>
