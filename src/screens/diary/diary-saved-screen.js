@@ -12,6 +12,7 @@ import { HeroScreen } from '@/components/hero-screen';
 import { Icon } from '@/components/icon';
 import { Column } from '@/components/layout';
 import { Notice } from '@/components/notice';
+import { NotificationPromptCard } from '@/components/notifications/notification-prompt-card';
 import { StatisticsRow } from '@/components/statistics-row';
 import { SyncFailureNotice, SyncStateChip } from '@/components/sync-status';
 import { Text } from '@/components/text';
@@ -72,6 +73,7 @@ export function DiarySavedScreen({ navigation, route }) {
           ]}
         />
       </Card>
+      <NotificationPromptCard />
       <AddEntryButtons today={today} onSelect={openEntry} />
       <Button
         icon="pencil-outline"

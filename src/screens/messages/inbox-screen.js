@@ -6,6 +6,7 @@ import { useSelector } from 'react-redux';
 import { CardSegment } from '@/components/card-segment';
 import { LoadingPlaceholder } from '@/components/loading-placeholder';
 import { InboxRow } from '@/components/messages/inbox-row';
+import { NotificationPromptCard } from '@/components/notifications/notification-prompt-card';
 import { Screen, ScreenList } from '@/components/screen';
 import { TabHeader } from '@/components/screen-header';
 import { SearchBox } from '@/components/search-box';
@@ -45,6 +46,7 @@ export function InboxScreen() {
       {hasLoaded ? (
         <ScreenList
           ListEmptyComponent={<EmptyInbox hasPatients={inbox.length > 0} />}
+          ListHeaderComponent={<NotificationPromptCard style={styles.prompt} />}
           data={rows}
           gap="none"
           renderItem={({ index, item }) => (
@@ -80,5 +82,6 @@ function EmptyInbox({ hasPatients }) {
 }
 
 const styles = StyleSheet.create({
+  prompt: { marginBottom: SPACING.sm },
   search: { marginBottom: SPACING.md, marginHorizontal: SPACING.md, minHeight: MIN_TARGET_SIZE },
 });

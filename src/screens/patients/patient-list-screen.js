@@ -5,7 +5,6 @@ import { useSelector } from 'react-redux';
 
 import { IconButton } from '@/components/icon-button';
 import { LoadingPlaceholder } from '@/components/loading-placeholder';
-import { NotificationPromptCard } from '@/components/notifications/notification-prompt-card';
 import { PatientSummaryCard } from '@/components/patients/patient-summary-card';
 import { Screen, ScreenList } from '@/components/screen';
 import { TabHeader } from '@/components/screen-header';
@@ -75,7 +74,6 @@ export function PatientListScreen() {
       {hasLoaded ? (
         <ScreenList
           ListEmptyComponent={<EmptyList hasMatches={matchingRows.length > 0} hasPatients={caseload.length > 0} />}
-          ListFooterComponent={<NotificationPromptCard />}
           data={rowsByFilter[filter]}
           initialNumToRender={6}
           renderItem={({ item }) => <PatientSummaryCard now={now} row={item} />}
