@@ -5,8 +5,8 @@ const { admin: TOM, family: HELEN, provider: PRIYA } = LOGINS;
 const ICE_ADVICE = { kind: 'voice', fileName: 'ice-advice.m4a', contentType: 'audio/mp4', durationSec: 11 };
 const RAISED_LEG = { kind: 'photo', fileName: 'raised-leg.jpg', contentType: 'image/jpeg', durationSec: null };
 
-// Oldest first. A message without `sender` is the patient's. One with `day` and `time` has been read by everyone,
-// and one with minutesAgo only by those who wrote after it.
+// Oldest first. A message without `sender` is the patient's. One with a `day` has been read by everyone.
+// The others are from the latest morning, and have been read only by those who wrote after them.
 export const CONVERSATIONS_BY_USER_ID = {
   'margaret-ellison': [
     {
@@ -28,15 +28,15 @@ export const CONVERSATIONS_BY_USER_ID = {
       sender: TOM,
       body: 'Under the heel and calf is best, Helen, so that the knee rests straight.',
     },
-    { day: 22, time: '15:48', attachment: RAISED_LEG, body: 'Is this high enough?' },
-    { minutesAgo: 55, sender: PRIYA, body: 'That is just right, Margaret. How is the swelling today?' },
-    { minutesAgo: 40, sender: TOM, attachment: ICE_ADVICE },
+    { day: 21, time: '17:48', attachment: RAISED_LEG, body: 'Is this high enough?' },
+    { time: '09:05', sender: PRIYA, body: 'That is just right, Margaret. How is the swelling today?' },
+    { time: '09:20', sender: TOM, attachment: ICE_ADVICE },
   ],
   'dennis-hartley': [
     { day: 6, time: '14:20', sender: PRIYA, body: 'How are the heel slides going, Dennis?' },
     { day: 6, time: '16:05', body: 'Slowly, but I am getting a little further each day.' },
-    { minutesAgo: 26, body: 'My knee is much more sore today. I walked to the shop yesterday.' },
-    { minutesAgo: 24, body: 'Should I still do my exercises?' },
+    { time: '08:41', body: 'My knee is much more sore today. I walked to the shop yesterday.' },
+    { time: '08:43', body: 'Should I still do my exercises?' },
   ],
   'joan-adeyemi': [
     {
@@ -50,7 +50,7 @@ export const CONVERSATIONS_BY_USER_ID = {
     { day: 41, time: '12:10', body: 'Managed the stairs without the stick this morning!' },
     { day: 41, time: '13:25', sender: PRIYA, body: 'Well done, Raymond. Keep a hand on the rail for now.' },
   ],
-  'usha-patel': [{ minutesAgo: 130, body: 'The dressing came off today. May I have a shower now?' }],
+  'usha-patel': [{ time: '07:55', body: 'The dressing came off today. May I have a shower now?' }],
   'stanley-hughes': [
     { day: 84, time: '10:00', sender: PRIYA, body: 'That is your twelve weeks done, Stanley. It has been a pleasure.' },
     { day: 84, time: '10:45', body: 'Thank you all. I am back on the bowling green on Saturday.' },

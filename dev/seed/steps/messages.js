@@ -1,6 +1,5 @@
 import { createMediaKey } from '@bendwell/domain/media';
 import { messageContentSchema } from '@bendwell/domain/messages';
-import { MINUTE_MS } from '@bendwell/domain/time';
 import { readFile } from 'node:fs/promises';
 
 import { putObject } from '../../../functions/src/media/object-store.js';
@@ -15,25 +14,26 @@ async function uploadAttachment(urlSigner, { contentType, fileName }, ids) {
   return mediaKey;
 }
 
-async function seedThread(context, { getPastInstant, patientId, userId: patientUserId }) {
+async function seedThread(context, { currentDay, getPastInstant, patientId, userId: patientUserId }) {
   const { database, now, urlSigner } = context;
   const { membersByUserId } = await database.readDocument(`patients/${patientId}`);
+  const latestMorningDay = getPastInstant(currentDay, '09:30') < now ? currentDay : currentDay - 1;
 
   for (const [index, entry] of CONVERSATIONS_BY_USER_ID[patientUserId].entries()) {
-    const { attachment, body, day, minutesAgo, sender, time } = entry;
+    const { attachment, body, day, sender, time } = entry;
     const id = `${patientUserId}-${index + 1}`;
     const senderId = sender?.userId ?? patientUserId;
     const { displayName: senderName, role: senderRole } = membersByUserId[senderId];
     const mediaKey =
       attachment && (await uploadAttachment(urlSigner, attachment, { patientId, senderId, messageId: id }));
     const content = messageContentSchema.parse({ kind: 'text', ...attachment, body, mediaKey });
-    const sentAt = minutesAgo ? now - minutesAgo * MINUTE_MS : getPastInstant(day, time);
+    const sentAt = getPastInstant(day ?? latestMorningDay, time);
     const message = { ...content, id, senderId, senderName, senderRole, sentAt };
 
     await database.writeDocument(`patients/${patientId}/messages/${id}`, message);
     await summarizeThread(context, { after: message, params: { patientId } });
 
-    for (const userId of minutesAgo ? [senderId] : Object.keys(membersByUserId)) {
+    for (const userId of day ? Object.keys(membersByUserId) : [senderId]) {
       await database.writeDocument(`patients/${patientId}/readCursors/${userId}`, {
         userId,
         patientId,

@@ -35,7 +35,7 @@ export function MessageList({ listRef, messages, paging, patient, user }) {
     () => createMessageRows(messages, { lastReadAtByUserId, membersByUserId, today, userId: user.id }),
     [lastReadAtByUserId, membersByUserId, messages, today, user.id],
   );
-  const threadStart = user.role === 'provider' ? null : <EmergencyNotice />;
+  const threadStart = <EmergencyNotice patient={patient} user={user} />;
 
   return (
     <Column flex={1}>

@@ -67,7 +67,7 @@ function EmptyThread({ patient, user }) {
         message={t('empty.message', { context, name: getFirstName(patient.displayName) })}
         title={t('empty.title')}
       />
-      {user.role === 'provider' ? null : <EmergencyNotice />}
+      <EmergencyNotice patient={patient} user={user} />
     </>
   );
 }

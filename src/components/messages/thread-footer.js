@@ -18,7 +18,12 @@ export function ThreadFooter({ children }) {
 
   return (
     <View style={styles.footer}>
-      <ScrollView bounces={false} contentContainerStyle={styles.content} keyboardShouldPersistTaps="always">
+      <ScrollView
+        bounces={false}
+        contentContainerStyle={styles.content}
+        keyboardShouldPersistTaps="always"
+        style={styles.scrollView}
+      >
         {children}
       </ScrollView>
       <Animated.View style={spacerStyle} />
@@ -29,4 +34,5 @@ export function ThreadFooter({ children }) {
 const useStyles = makeStyles(({ colors }) => ({
   content: { gap: SPACING.xs, paddingHorizontal: SPACING.sm, paddingVertical: 10 },
   footer: { backgroundColor: colors.surface, borderTopColor: colors.divider, borderTopWidth: 1, flexShrink: 1 },
+  scrollView: { flexGrow: 0 },
 }));
