@@ -17,7 +17,7 @@ const createReplacedError = () =>
   new AppError('refused', 'Another session of this user has joined the call', { reason: 'calls.joinedElsewhere' });
 
 /** Calls onChange with the other participants, from the first snapshot that holds this session. Returns stop. */
-function observeParticipants({ firebase, roomName, sessionId, userId }, onChange, onError) {
+function observeParticipants({ firebase, roomName, sessionId, userId }, { onChange, onError, onReplaced }) {
   const reportTimeout = () => onError(new AppError('timeout', `No presence snapshot within ${PRESENCE_TIMEOUT_MS} ms`));
   const joinTimer = setTimeout(reportTimeout, PRESENCE_TIMEOUT_MS);
   let hasJoined = false;
@@ -43,7 +43,7 @@ function observeParticipants({ firebase, roomName, sessionId, userId }, onChange
     if (ownPresence?.sessionId === sessionId) {
       handleOwnSession(ownPresence, documents);
     } else if (hasJoined && ownPresence?.sessionId) {
-      onError(createReplacedError());
+      onReplaced();
     }
   }
 
@@ -62,8 +62,18 @@ export function startPresence(session, { isMuted, onError, onParticipantsChange 
   // The next heartbeat repeats a write that the network has lost.
   const enqueueWrite = createTaskQueue((error) => !isNetworkError(error) && onError(error));
   const publishPresence = () => enqueueWrite(() => writePresence(firebase, presence));
-  const stopObserving = observeParticipants(session, onParticipantsChange, onError);
+  const stopObserving = observeParticipants(session, {
+    onChange: onParticipantsChange,
+    onError,
+    onReplaced: handleReplaced,
+  });
   let heartbeatTimer;
+  let isReplaced = false;
+
+  function handleReplaced() {
+    isReplaced = true;
+    onError(createReplacedError());
+  }
 
   async function sendHeartbeat() {
     await publishPresence();
@@ -86,7 +96,8 @@ export function startPresence(session, { isMuted, onError, onParticipantsChange 
       clearTimeout(heartbeatTimer);
       stopObserving();
 
-      return publishPresence();
+      // After a replacement the document describes the user's other phone.
+      return isReplaced ? null : publishPresence();
     },
   };
 }

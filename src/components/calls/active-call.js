@@ -14,7 +14,7 @@ import { selectUser } from '@/store/session-slice';
 import { useColors } from '@/theme';
 import { getMember } from '@/utils/format-consultation';
 
-export function ActiveCall({ call, callState, isOnline, patient, onLeave }) {
+export function ActiveCall({ call, callState, isOnline, patient, onEnd, onLeave }) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const { role } = useSelector(selectUser);
@@ -43,6 +43,7 @@ export function ActiveCall({ call, callState, isOnline, patient, onLeave }) {
           call={call}
           canEndCall={canEndCall}
           onDismiss={() => setIsDialogOpen(false)}
+          onEnd={onEnd}
           onLeave={onLeave}
         />
       ) : null}

@@ -7,11 +7,16 @@ import { ErrorNotice } from '@/components/notice';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useServices } from '@/services/services-context';
 
-/** Ending the call completes its consultation, which takes every participant's screen, this one too, to "ended". */
-export function LeaveCallDialog({ call, canEndCall, onDismiss, onLeave }) {
+export function LeaveCallDialog({ call, canEndCall, onDismiss, onEnd, onLeave }) {
   const { t } = useTranslation('calls');
   const { firebase } = useServices();
-  const ending = useAsyncAction(() => completeConsultation(firebase, call.id), { requiresConnection: true });
+
+  async function endCall() {
+    await completeConsultation(firebase, call.id);
+    onEnd();
+  }
+
+  const ending = useAsyncAction(endCall, { requiresConnection: true });
 
   return (
     <Dialog

@@ -79,6 +79,6 @@ const useStyles = makeStyles(({ colors }) => ({
     position: 'absolute',
   },
   overlayNameTag: { bottom: 6, left: 6, paddingHorizontal: SPACING.xs, paddingVertical: 2 },
-  overlayTile: { borderRadius: RADII.card - 3 },
+  overlayTile: { backgroundColor: colors.transparent, borderRadius: RADII.card - 3 },
   tile: { backgroundColor: colors.callControl, borderRadius: RADII.hero, flex: 1, overflow: 'hidden' },
 }));

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
@@ -15,9 +16,17 @@ import { useOpenConsultation } from '@/hooks/use-open-consultation';
 export function CallScreen({ navigation, route }) {
   const { t } = useTranslation('calls');
   const openConsultation = useOpenConsultation(route.params.consultationId);
+  // The provider who ends the call does not wait for the listener to report it.
+  const [hasEnded, setHasEnded] = useState(false);
 
-  if (openConsultation) {
-    return <OpenCall call={openConsultation.consultation} patient={openConsultation.patient} />;
+  if (openConsultation && !hasEnded) {
+    return (
+      <OpenCall
+        call={openConsultation.consultation}
+        patient={openConsultation.patient}
+        onEnd={() => setHasEnded(true)}
+      />
+    );
   }
 
   return (
@@ -27,14 +36,21 @@ export function CallScreen({ navigation, route }) {
   );
 }
 
-function OpenCall({ call, patient }) {
+function OpenCall({ call, patient, onEnd }) {
   const { t } = useTranslation('calls');
   const navigation = useNavigation();
   const { callState, deniedPermissionName, isOnline, joinCall, phase } = useCall(call.roomName);
 
   if (phase !== 'left' && callState.status !== 'failed') {
     return (
-      <ActiveCall call={call} callState={callState} isOnline={isOnline} patient={patient} onLeave={navigation.goBack} />
+      <ActiveCall
+        call={call}
+        callState={callState}
+        isOnline={isOnline}
+        patient={patient}
+        onEnd={onEnd}
+        onLeave={navigation.goBack}
+      />
     );
   }
 

@@ -27,11 +27,16 @@ const TIP_NAMES = ['light', 'clothes', 'phone'];
 export function ConsultationScreen({ navigation, route }) {
   const { t } = useTranslation('calls');
   const openConsultation = useOpenConsultation(route.params.consultationId);
+  const { role } = useSelector(selectUser);
+  const canCancel = openConsultation !== null && canRoleTransition(role, 'cancel');
 
   return (
-    <Screen header={<ScreenHeader title={t('detail.title', { context: openConsultation?.consultation.status })} />}>
+    <Screen
+      footer={canCancel ? <CancelButton consultation={openConsultation.consultation} /> : null}
+      header={<ScreenHeader title={t('detail.title', { context: openConsultation?.consultation.status })} />}
+    >
       {openConsultation ? (
-        <ConsultationDetail {...openConsultation} />
+        <ConsultationDetail {...openConsultation} isPatient={role === 'patient'} />
       ) : (
         <StatusPlaceholder
           icon="calendar-remove-outline"
@@ -45,9 +50,8 @@ export function ConsultationScreen({ navigation, route }) {
   );
 }
 
-function ConsultationDetail({ consultation, now, patient }) {
+function ConsultationDetail({ consultation, isPatient, now, patient }) {
   const { t } = useTranslation('calls');
-  const { role } = useSelector(selectUser);
   const isScheduled = consultation.status === 'scheduled';
   const { chip, details, title } = describeConsultation({ consultation, now, patient });
 
@@ -70,9 +74,8 @@ function ConsultationDetail({ consultation, now, patient }) {
           <Text>{consultation.reason}</Text>
         </Card>
       ) : null}
-      {isScheduled && role === 'patient' ? <PreparationTips /> : null}
+      {isScheduled && isPatient ? <PreparationTips /> : null}
       {isScheduled ? <Attendees call={consultation} patient={patient} /> : null}
-      {canRoleTransition(role, 'cancel') ? <CancelButton consultation={consultation} /> : null}
     </>
   );
 }

@@ -3,13 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { declineConsultation } from '@/api/consultations-api';
-import { Button } from '@/components/button';
+import { CallFormScreen } from '@/components/calls/call-form-screen';
 import { RequestCard } from '@/components/calls/request-card';
-import { Column } from '@/components/layout';
-import { ErrorNotice } from '@/components/notice';
 import { AssignedPatientGuard } from '@/components/patients/assigned-patient-guard';
-import { Screen } from '@/components/screen';
-import { ScreenHeader } from '@/components/screen-header';
 import { FormInput } from '@/forms/form-input';
 import { useDiscardPrompt } from '@/forms/use-discard-prompt';
 import { useValidatedForm } from '@/forms/use-validated-form';
@@ -35,7 +31,7 @@ function DeclineForm({ patient, request }) {
   const showToast = useToast();
   const today = useToday();
 
-  const { control, form, isSubmitting, submit, submitError } = useValidatedForm({
+  const declineForm = useValidatedForm({
     defaultValues: { consultationId: request.id, declineNote: '' },
     requiresConnection: true,
     schema: declineConsultationSchema,
@@ -46,17 +42,11 @@ function DeclineForm({ patient, request }) {
       navigation.goBack();
     },
   });
+  const { control, form } = declineForm;
   const disablePrompt = useDiscardPrompt(form.formState.isDirty);
 
-  const footer = (
-    <Column gap="xs">
-      <ErrorNotice error={submitError} />
-      <Button isBusy={isSubmitting} title={t('decline.submit')} onPress={submit} />
-    </Column>
-  );
-
   return (
-    <Screen footer={footer} header={<ScreenHeader leading="close" title={t('decline.title')} />}>
+    <CallFormScreen submitLabel={t('decline.submit')} title={t('decline.title')} validatedForm={declineForm}>
       <RequestCard patient={patient} request={request} today={today} />
       <FormInput
         control={control}
@@ -65,6 +55,6 @@ function DeclineForm({ patient, request }) {
         multiline
         name="declineNote"
       />
-    </Screen>
+    </CallFormScreen>
   );
 }

@@ -4,11 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { requestConsultation } from '@/api/consultations-api';
-import { Button } from '@/components/button';
-import { Column } from '@/components/layout';
-import { ErrorNotice, Notice } from '@/components/notice';
-import { Screen } from '@/components/screen';
-import { ScreenHeader } from '@/components/screen-header';
+import { CallFormScreen } from '@/components/calls/call-form-screen';
+import { Notice } from '@/components/notice';
 import { Text } from '@/components/text';
 import { FormChoiceGroup } from '@/forms/form-choice-group';
 import { FormDateTimeInput } from '@/forms/form-date-time-input';
@@ -34,7 +31,7 @@ export function RequestConsultationScreen({ navigation }) {
   const studySettings = useSelector(selectStudySettings);
   const today = getDateInTimeZone(useQuarterHourTime(), patient.timeZone);
 
-  const { control, form, isSubmitting, submit, submitError } = useValidatedForm({
+  const requestForm = useValidatedForm({
     defaultValues: { preferredDate: null, window: null, reason: '' },
     requiresConnection: true,
     schema: formSchema,
@@ -45,6 +42,7 @@ export function RequestConsultationScreen({ navigation }) {
       navigation.goBack();
     },
   });
+  const { control, form } = requestForm;
   const disablePrompt = useDiscardPrompt(form.formState.isDirty);
 
   const windowOptions = Object.keys(TIME_WINDOWS).map((value) => ({
@@ -53,15 +51,8 @@ export function RequestConsultationScreen({ navigation }) {
     detail: formatWindowHours(value),
   }));
 
-  const footer = (
-    <Column gap="xs">
-      <ErrorNotice error={submitError} />
-      <Button isBusy={isSubmitting} title={t('request.submit')} onPress={submit} />
-    </Column>
-  );
-
   return (
-    <Screen footer={footer} header={<ScreenHeader leading="close" title={t('request.title')} />}>
+    <CallFormScreen submitLabel={t('request.submit')} title={t('request.title')} validatedForm={requestForm}>
       <Text color="textSecondary">{t('request.intro')}</Text>
       <FormDateTimeInput
         control={control}
@@ -79,6 +70,6 @@ export function RequestConsultationScreen({ navigation }) {
       />
       <FormInput control={control} label={t('request.reason')} multiline name="reason" />
       {studySettings ? <Notice icon="phone-outline" message={t('request.urgent', { replace: studySettings })} /> : null}
-    </Screen>
+    </CallFormScreen>
   );
 }

@@ -5,14 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { getStartInstant } from '@/call/schedule-form';
-import { Button } from '@/components/button';
 import { BookedCalls } from '@/components/calls/booked-calls';
+import { CallFormScreen } from '@/components/calls/call-form-screen';
 import { RequestCard } from '@/components/calls/request-card';
 import { PickerBox } from '@/components/input-box';
-import { Column } from '@/components/layout';
-import { ErrorNotice } from '@/components/notice';
-import { Screen } from '@/components/screen';
-import { ScreenHeader } from '@/components/screen-header';
 import { FormChoiceGroup } from '@/forms/form-choice-group';
 import { FormDateTimeInput } from '@/forms/form-date-time-input';
 import { FormField } from '@/forms/form-field';
@@ -29,7 +25,8 @@ export function ScheduleCallScreen({ navigation, route }) {
   const { t } = useTranslation('calls');
   const today = useToday();
   const patient = useSelector((state) => selectPatient(state, patientId));
-  const { control, isSubmitting, submit, submitError } = useScheduleForm({ patient, request });
+  const scheduleForm = useScheduleForm({ patient, request });
+  const { control } = scheduleForm;
   const [date, time] = useWatch({ control, name: ['date', 'time'] });
 
   const durationOptions = DURATIONS_MIN.map((value) => ({
@@ -38,15 +35,8 @@ export function ScheduleCallScreen({ navigation, route }) {
     spokenLabel: t('schedule.minutes', { count: value }),
   }));
 
-  const footer = (
-    <Column gap="xs">
-      <ErrorNotice error={submitError} />
-      <Button isBusy={isSubmitting} title={t('schedule.submit')} onPress={submit} />
-    </Column>
-  );
-
   return (
-    <Screen footer={footer} header={<ScreenHeader leading="close" title={t('schedule.title')} />}>
+    <CallFormScreen submitLabel={t('schedule.submit')} title={t('schedule.title')} validatedForm={scheduleForm}>
       {request && patient ? (
         <RequestCard patient={patient} request={request} today={today} />
       ) : (
@@ -74,7 +64,7 @@ export function ScheduleCallScreen({ navigation, route }) {
         options={durationOptions}
       />
       <BookedCalls date={date} patientId={patientId} />
-    </Screen>
+    </CallFormScreen>
   );
 }
 
