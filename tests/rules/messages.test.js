@@ -67,8 +67,13 @@ test('refuses 4,001 characters', async () => {
   await assertFails(sendAsPatient({ body: 'a'.repeat(4001) }));
 });
 
+test('counts an emoji as two characters', async () => {
+  await assertFails(sendAsPatient({ body: '🙂'.repeat(2001) }));
+});
+
 test.each([
   { kind: 'photo', mediaKey: 'patients/p1/patient/m1.jpg' },
+  { kind: 'photo', mediaKey: 'patients/p1/patient/m1.jpg', body: 'Is this bruise normal?' },
   { kind: 'voice', mediaKey: 'patients/p1/patient/m1.m4a', durationSec: 120 },
   { kind: 'video', mediaKey: 'patients/p1/patient/m1.mov', durationSec: 60 },
 ])('accepts %j', async (fields) => {
