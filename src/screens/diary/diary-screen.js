@@ -23,7 +23,12 @@ import { selectUser } from '@/store/session-slice';
 import { formatDate } from '@/utils/format-dates';
 import { getLocalDate } from '@/utils/local-dates';
 
+// A tapped reminder can give an open screen a later date, which needs a new openedAt.
 export function DiaryScreen({ navigation, route }) {
+  return <DiaryDay key={route.params?.date} navigation={navigation} route={route} />;
+}
+
+function DiaryDay({ navigation, route }) {
   const { t } = useTranslation('diary');
   const { clock } = useServices();
   // A form that stays open past midnight keeps its date.
