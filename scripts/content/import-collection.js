@@ -1,15 +1,16 @@
+/** An operator is authorised by their Google Cloud credentials, and is recorded as a null actor. */
+export const authorizeOperator = () => null;
+
 /**
- * Stores buildDocument(item, index) for each item whose id is not in `collection`, and returns how many it stored.
+ * Calls importItem(item, index) for each item whose id is not in `collection`, and returns how many it imported.
  * An existing document is kept, because the study team may have edited it.
  */
-export async function importCollection(database, collection, items, buildDocument) {
+export async function importCollection(database, collection, items, importItem) {
   let importedCount = 0;
 
   for (const [index, item] of items.entries()) {
-    const documentPath = `${collection}/${item.id}`;
-
-    if (!(await database.readDocument(documentPath))) {
-      await database.writeDocument(documentPath, await buildDocument(item, index));
+    if (!(await database.readDocument(`${collection}/${item.id}`))) {
+      await importItem(item, index);
       importedCount += 1;
     }
   }

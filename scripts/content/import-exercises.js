@@ -1,38 +1,29 @@
-import { createMediaKey } from '@bendwell/domain/media';
-import { prescriptionSchema } from '@bendwell/domain/plans';
-import { readFile } from 'node:fs/promises';
-import path from 'node:path';
-
-import { putObject } from '../../functions/src/media/object-store.js';
-import { importCollection } from './import-collection.js';
+import { EXERCISE_TYPE } from '../../functions/src/library/exercises.js';
+import { storeItem } from '../../functions/src/library/store-item.js';
+import { authorizeOperator, importCollection } from './import-collection.js';
 import { readContentList } from './read-content-list.js';
+import { uploadContentFile } from './upload-content-file.js';
 
-const VIDEO = { fileId: 'video', extension: 'mp4', contentType: 'video/mp4' };
-const POSTER = { fileId: 'poster', extension: 'jpg', contentType: 'image/jpeg' };
-
-export async function importExercises({ database, now, urlSigner }, contentDirectory) {
-  async function uploadFile(exerciseId, { contentType, extension, fileId }) {
-    const key = createMediaKey({ scope: 'exercises', contentType, exerciseId, fileId });
-
-    await putObject(
-      urlSigner,
-      key,
-      await readFile(path.join(contentDirectory, 'exercises', `${exerciseId}.${extension}`)),
-    );
-
-    return key;
-  }
-
+export async function importExercises(context, contentDirectory) {
   const exercises = await readContentList(contentDirectory, 'exercises.json');
 
-  return importCollection(database, 'exercises', exercises, async (exercise) => ({
-    name: exercise.name,
-    instructions: exercise.steps.join('\n'),
-    defaultPrescription: prescriptionSchema.parse(exercise.defaultPrescription),
-    videoKey: await uploadFile(exercise.id, VIDEO),
-    posterKey: await uploadFile(exercise.id, POSTER),
-    durationSec: exercise.durationSec,
-    isArchived: false,
-    updatedAt: now,
-  }));
+  return importCollection(context.database, 'exercises', exercises, async (exercise) => {
+    const uploadFile = (relativePath) =>
+      uploadContentFile(context.urlSigner, {
+        contentDirectory,
+        documentPath: `exercises/${exercise.id}`,
+        relativePath,
+      });
+
+    const input = {
+      durationSec: null,
+      ...exercise,
+      baseUpdatedAt: null,
+      instructions: exercise.steps.join('\n'),
+      videoKey: await uploadFile(exercise.videoFile),
+      posterKey: await uploadFile(exercise.posterFile),
+    };
+
+    await storeItem(context, { authorize: authorizeOperator, input, type: EXERCISE_TYPE });
+  });
 }
