@@ -9,6 +9,7 @@ import { seedExerciseLogs } from './steps/exercise-logs.js';
 import { seedMessages } from './steps/messages.js';
 import { seedPatients } from './steps/patients.js';
 import { seedPlans } from './steps/plans.js';
+import { seedResources } from './steps/resources.js';
 import { seedRevisions } from './steps/revisions.js';
 import { seedRomReadings } from './steps/rom-readings.js';
 import { seedSettings } from './steps/settings.js';
@@ -20,6 +21,7 @@ const STEPS = [
   seedStaff,
   seedSettings,
   seedContent,
+  seedResources,
   seedPatients,
   seedPlans,
   seedDiaries,

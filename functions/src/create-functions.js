@@ -3,6 +3,7 @@ import { createAuditFunctions } from './audit/index.js';
 import { createCallFunctions } from './calls/index.js';
 import { createExportFunctions } from './export/index.js';
 import { createFlagFunctions } from './flags/index.js';
+import { createLibraryFunctions } from './library/index.js';
 import { createMediaFunctions } from './media/index.js';
 import { createMessageFunctions } from './messages/index.js';
 import { createNotificationFunctions } from './notifications/index.js';
@@ -18,6 +19,7 @@ export const createFunctions = (dependencies) => ({
   ...createCallFunctions(dependencies),
   ...createExportFunctions(dependencies),
   ...createFlagFunctions(dependencies),
+  ...createLibraryFunctions(dependencies),
   ...createMediaFunctions(dependencies),
   ...createMessageFunctions(dependencies),
   ...createNotificationFunctions(dependencies),

@@ -16,14 +16,16 @@ export function Notice({ children, icon = 'information-outline', message, style,
     <Row align="flex-start" gap="sm" style={[styles.notice, { backgroundColor: colors[background] }, style]} {...props}>
       <Icon color={color} name={icon} />
       <Column flex={1} gap="xs">
-        <Column>
-          {title ? (
-            <Text color={color} variant="bodyBold">
-              {title}
-            </Text>
-          ) : null}
-          {message ? <Text>{message}</Text> : null}
-        </Column>
+        {title || message ? (
+          <Column>
+            {title ? (
+              <Text color={color} variant="bodyBold">
+                {title}
+              </Text>
+            ) : null}
+            {message ? <Text>{message}</Text> : null}
+          </Column>
+        ) : null}
         {children}
       </Column>
     </Row>

@@ -16,6 +16,8 @@ import { StaffScreen } from '@/screens/admin/staff-screen';
 import { StudyExportScreen } from '@/screens/admin/study-export-screen';
 import { StudySettingsScreen } from '@/screens/admin/study-settings-screen';
 import { TimeZonePickerScreen } from '@/screens/admin/time-zone-picker-screen';
+import { ExerciseEditorScreen } from '@/screens/library/exercise-editor-screen';
+import { ResourceEditorScreen } from '@/screens/library/resource-editor-screen';
 
 /** An element, because a navigator accepts only screens, groups and fragments as its children. */
 export const ADMIN_SCREENS = (
@@ -35,6 +37,8 @@ export const ADMIN_SCREENS = (
       <Stack.Screen component={EditProviderScreen} name={ROUTES.editProvider} />
       <Stack.Screen component={AccessChangeScreen} name={ROUTES.accessChange} />
       <Stack.Screen component={NewPasswordScreen} name={ROUTES.newPassword} />
+      <Stack.Screen component={ExerciseEditorScreen} name={ROUTES.exerciseEditor} />
+      <Stack.Screen component={ResourceEditorScreen} name={ROUTES.resourceEditor} />
       <Stack.Screen component={StudySettingsScreen} name={ROUTES.studySettings} />
       <Stack.Screen component={StudyExportScreen} name={ROUTES.studyExport} />
     </Stack.Group>

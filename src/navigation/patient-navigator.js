@@ -16,8 +16,10 @@ import { DownloadsScreen } from '@/screens/exercises/downloads-screen';
 import { ExerciseDetailScreen } from '@/screens/exercises/exercise-detail-screen';
 import { GuidedSessionScreen } from '@/screens/exercises/guided-session-screen';
 import { HelpScreen } from '@/screens/help/help-screen';
+import { ArticleScreen } from '@/screens/learn/article-screen';
 import { MeasureResultScreen } from '@/screens/measure/measure-result-screen';
 import { MeasureScreen } from '@/screens/measure/measure-screen';
+import { MediaViewerScreen } from '@/screens/media/media-viewer-screen';
 import { SettingsScreen } from '@/screens/settings/settings-screen';
 import { selectOwnPatient } from '@/store/patients-slice';
 import { createAccountSubscriptions } from '@/sync/account-subscriptions';
@@ -40,9 +42,11 @@ export function PatientNavigator({ user }) {
     <ScreenStack>
       <Stack.Screen component={PatientTabs} name={ROUTES.tabs} />
       <Stack.Screen component={SettingsScreen} name={ROUTES.settings} />
+      <Stack.Screen component={MediaViewerScreen} name={ROUTES.mediaViewer} options={{ gestureEnabled: false }} />
       <Stack.Screen component={DownloadsScreen} name={ROUTES.downloads} />
       <Stack.Screen component={ExerciseDetailScreen} name={ROUTES.exerciseDetail} />
       <Stack.Screen component={GuidedSessionScreen} name={ROUTES.guidedSession} options={{ gestureEnabled: false }} />
+      <Stack.Screen component={ArticleScreen} name={ROUTES.article} />
       <Stack.Screen component={HelpScreen} name={ROUTES.help} />
       <Stack.Screen component={DiaryScreen} name={ROUTES.diary} options={{ gestureEnabled: false }} />
       <Stack.Screen component={DiarySavedScreen} name={ROUTES.diarySaved} />

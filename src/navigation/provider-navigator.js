@@ -8,6 +8,9 @@ import { ConsultationScreen } from '@/screens/calls/consultation-screen';
 import { DeclineRequestScreen } from '@/screens/calls/decline-request-screen';
 import { PatientPickerScreen } from '@/screens/calls/patient-picker-screen';
 import { ScheduleCallScreen } from '@/screens/calls/schedule-call-screen';
+import { ArticleScreen } from '@/screens/learn/article-screen';
+import { LibraryExerciseScreen } from '@/screens/library/library-exercise-screen';
+import { MediaViewerScreen } from '@/screens/media/media-viewer-screen';
 import { PatientDetailScreen } from '@/screens/patients/patient-detail-screen';
 import { PatientDiaryEntryScreen } from '@/screens/patients/patient-diary-entry-screen';
 import { ExercisePickerScreen } from '@/screens/plan/exercise-picker-screen';
@@ -23,11 +26,14 @@ export function ProviderNavigator({ user }) {
     <ScreenStack>
       <Stack.Screen component={ProviderTabs} name={ROUTES.tabs} />
       <Stack.Screen component={SettingsScreen} name={ROUTES.settings} />
+      <Stack.Screen component={MediaViewerScreen} name={ROUTES.mediaViewer} options={{ gestureEnabled: false }} />
       <Stack.Screen component={PatientDetailScreen} name={ROUTES.patientDetail} />
       <Stack.Screen component={PatientDiaryEntryScreen} name={ROUTES.patientDiaryEntry} />
       <Stack.Screen component={PlanEditorScreen} name={ROUTES.planEditor} />
       <Stack.Screen component={PlanVersionScreen} name={ROUTES.planVersion} />
       <Stack.Screen component={ExercisePickerScreen} name={ROUTES.exercisePicker} />
+      <Stack.Screen component={LibraryExerciseScreen} name={ROUTES.libraryExercise} />
+      <Stack.Screen component={ArticleScreen} name={ROUTES.article} />
       <Stack.Screen component={ScheduleCallScreen} name={ROUTES.scheduleCall} />
       <Stack.Screen component={PatientPickerScreen} name={ROUTES.patientPicker} />
       <Stack.Screen component={DeclineRequestScreen} name={ROUTES.declineRequest} />

@@ -9,6 +9,7 @@ export const ROUTES = {
   settings: 'Settings',
   consultation: 'Consultation',
   call: 'Call',
+  article: 'Article',
   mediaViewer: 'MediaViewer',
 
   // Patient and family
@@ -39,6 +40,7 @@ export const ROUTES = {
   planEditor: 'PlanEditor',
   planVersion: 'PlanVersion',
   exercisePicker: 'ExercisePicker',
+  libraryExercise: 'LibraryExercise',
   scheduleCall: 'ScheduleCall',
   patientPicker: 'PatientPicker',
   declineRequest: 'DeclineRequest',
@@ -56,6 +58,8 @@ export const ROUTES = {
   editProvider: 'EditProvider',
   accessChange: 'AccessChange',
   newPassword: 'NewPassword',
+  exerciseEditor: 'ExerciseEditor',
+  resourceEditor: 'ResourceEditor',
   studySettings: 'StudySettings',
   timeZonePicker: 'TimeZonePicker',
   auditTrail: 'AuditTrail',

@@ -12,6 +12,7 @@ import { outboxSlice } from '@/store/outbox-slice';
 import { patientsSlice } from '@/store/patients-slice';
 import { planRecords } from '@/store/plans-slice';
 import { readCursorsSlice } from '@/store/read-cursors-slice';
+import { resourcesSlice } from '@/store/resources-slice';
 import { revisionsSlice } from '@/store/revisions-slice';
 import { romRecords } from '@/store/rom-slice';
 import { rosterSlice } from '@/store/roster-slice';
@@ -30,6 +31,7 @@ export const ACCOUNT_SLICES = [
   messagesSlice,
   patientsSlice,
   planRecords.slice,
+  resourcesSlice,
   readCursorsSlice,
   romRecords.slice,
   revisionsSlice,

@@ -1,5 +1,6 @@
 import { createOpenConsultationsSubscription } from '@/sync/consultations-subscriptions';
 import { createMessagesSubscription, createOwnCursorsSubscription } from '@/sync/messages-subscriptions';
+import { createResourcesSubscription, createResourceViewSubscription } from '@/sync/resources-subscriptions';
 import { createReadingsSubscription } from '@/sync/rom-subscriptions';
 import {
   createCaseloadSubscriptions,
@@ -15,6 +16,8 @@ const createFamilySubscriptions = (user) => [
   EXERCISES_SUBSCRIPTION,
   createOwnPatientSubscription(user.patientId),
   createPlansSubscription(user.patientId),
+  createResourcesSubscription(user.role),
+  createResourceViewSubscription(user.id),
   createMessagesSubscription(user.patientId),
   createOwnCursorsSubscription(user.id),
   createOpenConsultationsSubscription(user.id),
@@ -30,6 +33,7 @@ const createProviderSubscriptions = (user) => [
   STUDY_SETTINGS_SUBSCRIPTION,
   EXERCISES_SUBSCRIPTION,
   ...createCaseloadSubscriptions(user.id),
+  createResourcesSubscription(user.role),
   createOwnCursorsSubscription(user.id),
   createOpenConsultationsSubscription(user.id),
 ];

@@ -1,3 +1,4 @@
+import { writeResourceView } from '@/api/library-api';
 import { writeReadCursor } from '@/api/messages-api';
 import { writeRecord } from '@/api/records-api';
 import { sendMessage } from '@/sync/send-message';
@@ -8,5 +9,6 @@ export const OUTBOX_SENDERS = {
   exerciseLogs: { send: writeRecord },
   messages: { send: sendMessage, maxAttemptCount: 3 },
   readCursors: { send: writeReadCursor, isBookkeeping: true },
+  resourceViews: { send: writeResourceView, isBookkeeping: true },
   romReadings: { send: writeRecord },
 };

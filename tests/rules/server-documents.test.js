@@ -104,6 +104,15 @@ describe('resources by audience', () => {
     await assertFails(getClient(caller).list(createQuery(audience)));
   });
 
+  test.each([
+    ['patient', 'family'],
+    ['family', 'patients'],
+  ])('%s cannot get a resource that is published for %s', async (caller, audience) => {
+    await writeAsServer('resources/r1', { isPublished: true, audience });
+
+    await assertFails(getClient(caller).get('resources/r1'));
+  });
+
   test('only providers read an unpublished resource', async () => {
     await writeAsServer('resources/r1', { isPublished: false, audience: 'both' });
 

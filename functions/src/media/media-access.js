@@ -1,5 +1,6 @@
 // Access to a key follows the document that the key names.
 import { parseMediaKey } from '@bendwell/domain/media';
+import { AUDIENCES_BY_ROLE } from '@bendwell/domain/resources';
 
 import {
   createAccessRefusal,
@@ -9,8 +10,6 @@ import {
   requireWritablePatient,
 } from '../shared/authorization.js';
 import { createRefusal } from '../shared/refusals.js';
-
-const AUDIENCES_BY_ROLE = { family: ['family', 'both'], patient: ['patients', 'both'] };
 
 async function requireUnsentMessageOwner(database, callerId, { patientId, senderId, messageId }) {
   const { patient } = await requireMember(database, callerId, patientId);

@@ -11,6 +11,7 @@ import { SectionHeading } from '@/components/section-heading';
 import { Text } from '@/components/text';
 import { ROUTES } from '@/navigation/routes';
 import { selectIsDiaryDue } from '@/store/diary-slice';
+import { selectNewResourceCount } from '@/store/resources-slice';
 import { selectTotalUnreadCount } from '@/store/unread-messages';
 import { SPACING } from '@/theme';
 import { formatBadgeLabel } from '@/utils/format-badge-label';
@@ -18,6 +19,7 @@ import { formatBadgeLabel } from '@/utils/format-badge-label';
 export function NavigationTiles({ today }) {
   const { t } = useTranslation('home');
   const isDiaryDue = useSelector((state) => selectIsDiaryDue(state, today));
+  const newResourceCount = useSelector(selectNewResourceCount);
   const unreadCount = useSelector(selectTotalUnreadCount);
 
   return (
@@ -37,6 +39,12 @@ export function NavigationTiles({ today }) {
           icon="message-text-outline"
           routeName={ROUTES.messages}
           title={t('tabs.messages')}
+        />
+        <NavigationTile
+          badgeCount={newResourceCount}
+          icon="book-open-blank-variant-outline"
+          routeName={ROUTES.learn}
+          title={t('tabs.learn')}
         />
         <NavigationTile icon="video-outline" routeName={ROUTES.calls} title={t('tabs.calls')} />
       </Row>
