@@ -16,20 +16,25 @@ const createAttachmentSchema = (kind, durationSchema) =>
     durationSec: durationSchema,
   });
 
+// The security rules count UTF-16 code units, where zod's max counts code points.
+const isBodyWithinLimit = ({ body }) => !body || body.length <= MAX_BODY_LENGTH;
+
 const absentSchema = z.null().default(null);
 
 /** The fields of a message that its sender chooses. An attachment's body is its caption. */
-export const messageContentSchema = z.discriminatedUnion('kind', [
-  z.object({
-    kind: z.literal('text'),
-    body: createTextSchema(MAX_BODY_LENGTH),
-    mediaKey: absentSchema,
-    durationSec: absentSchema,
-  }),
-  createAttachmentSchema('photo', absentSchema),
-  createAttachmentSchema('video', createDurationSchema('video')),
-  createAttachmentSchema('voice', createDurationSchema('voice')),
-]);
+export const messageContentSchema = z
+  .discriminatedUnion('kind', [
+    z.object({
+      kind: z.literal('text'),
+      body: createTextSchema(MAX_BODY_LENGTH),
+      mediaKey: absentSchema,
+      durationSec: absentSchema,
+    }),
+    createAttachmentSchema('photo', absentSchema),
+    createAttachmentSchema('video', createDurationSchema('video')),
+    createAttachmentSchema('voice', createDurationSchema('voice')),
+  ])
+  .refine(isBodyWithinLimit);
 
 // Slicing by code point keeps a surrogate pair whole.
 const createPreview = (body) => [...body.replace(/\s+/g, ' ')].slice(0, MAX_PREVIEW_LENGTH).join('');

@@ -18,6 +18,7 @@ test('a blank caption is null', () => {
 test.each([
   ['a blank text', { kind: 'text', body: ' \n' }],
   ['4,001 characters', { kind: 'text', body: 'a'.repeat(4001) }],
+  ['2,001 emoji, which the rules count twice', { kind: 'text', body: '🙂'.repeat(2001) }],
   ['a photo without a file', { kind: 'photo' }],
   ['a video of 61 s', { kind: 'video', mediaKey: `${KEY_PREFIX}.mp4`, durationSec: 61 }],
   ['a recording of 121 s', { kind: 'voice', mediaKey: `${KEY_PREFIX}.m4a`, durationSec: 121 }],
