@@ -1,4 +1,4 @@
-import { AppError } from '@/errors/app-error';
+import { writeUnlessCurrent } from '@/api/write-unless-current';
 
 export const MESSAGE_PAGE_SIZE = 50;
 
@@ -38,37 +38,6 @@ export const countUnreadMessages = (firebase, userId, { lastReadAt, patientId })
     // Selects the index that starts with sentAt, so that only messages after lastReadAt are scanned.
     orderBy: [['sentAt', 'asc']],
   });
-
-/**
- * Writes without reading first, because the rules deny a write that would replace a current document.
- * Returns null after writing, or the stored document when isCurrent(storedDocument) explains the denial.
- */
-async function writeUnlessCurrent(firebase, { fields, isCurrent, path, serverTimeField, signal }) {
-  async function writeDocument() {
-    if (signal.aborted) {
-      throw new AppError('cancelled', 'The item was removed, or the account changed, before the write');
-    }
-
-    await firebase.writeDocument(path, fields, { serverTimeField });
-
-    return null;
-  }
-
-  try {
-    return await writeDocument();
-  } catch (error) {
-    if (error.code !== 'permission-denied') {
-      throw error;
-    }
-
-    // A stale token is denied too.
-    await firebase.refreshToken();
-
-    const storedDocument = await firebase.readDocument(path);
-
-    return storedDocument && isCurrent(storedDocument) ? storedDocument : writeDocument();
-  }
-}
 
 /** Returns the stored message when an earlier attempt wrote it, and null otherwise. */
 export const writeMessage = (firebase, { patientId, id, fields }, signal) =>
