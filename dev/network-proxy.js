@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import net from 'node:net';
 
-import { HOST } from './environments';
+import { HOST } from './environments.js';
 
 const PROXIED_SERVICES = ['auth', 'firestore', 'functions'];
 

@@ -25,7 +25,7 @@ function buildPatient(profile, { now, timeZone, today }) {
 }
 
 /** The study is in this computer's time zone, so that its "today" is the preview's. */
-export function buildDemoStudy(now) {
+export function buildDemoStudy(now, profiles = PATIENTS) {
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
   const today = getDateInTimeZone(now, timeZone);
 
@@ -33,6 +33,6 @@ export function buildDemoStudy(now) {
     adminId: STAFF.nurse.userId,
     startedAt: now - STUDY_AGE_MS,
     timeZone,
-    patients: PATIENTS.map((profile) => buildPatient(profile, { now, timeZone, today })),
+    patients: profiles.map((profile) => buildPatient(profile, { now, timeZone, today })),
   };
 }
