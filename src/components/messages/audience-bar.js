@@ -2,6 +2,7 @@ import { getMemberUserIds } from '@bendwell/domain/patients';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Avatar } from '@/components/avatar';
 import { Icon } from '@/components/icon';
@@ -17,12 +18,17 @@ import { describeAudience, describeRole } from '@/utils/describe-members';
 // The bar does not scroll, so at the largest font it would leave no room for the messages.
 const MAX_FONT_SCALE = 1.3;
 
-/** Says who can read the thread, and lists them when pressed. */
+/** Says who can read the thread, and lists them when pressed. It leaves its space to the messages while the keyboard is open. */
 export function AudienceBar({ patient, user }) {
   const { t } = useTranslation('messages');
   const styles = useStyles();
   const navigation = useNavigation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isKeyboardOpen = useKeyboardState((keyboard) => keyboard.isVisible);
+
+  if (isKeyboardOpen) {
+    return null;
+  }
 
   return (
     <Row gap="sm" style={styles.bar}>
