@@ -14,7 +14,7 @@ export const AUDIENCES_BY_ROLE = { family: ['family', 'both'], patient: ['patien
 export const resourceSchema = z
   .object({
     title: createLineSchema(MAX_TITLE_LENGTH),
-    topic: createLineSchema(MAX_TOPIC_LENGTH).transform((topic) => topic[0].toUpperCase() + topic.slice(1)),
+    topic: createLineSchema(MAX_TOPIC_LENGTH).overwrite((topic) => topic.charAt(0).toUpperCase() + topic.slice(1)),
     kind: z.enum(RESOURCE_KINDS),
     audience: z.enum(AUDIENCES),
     body: createOptionalTextSchema(MAX_BODY_LENGTH),

@@ -1,4 +1,5 @@
 import { parseMediaKey } from '@bendwell/domain/media';
+import { useKeepAwake } from 'expo-keep-awake';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
@@ -37,6 +38,7 @@ function UploadProgress({ upload: { key, progress }, onCancel }) {
   const label = t(`upload.running.${parseMediaKey(key).kind}`);
 
   useAnnouncement(label);
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   return (
     <Column gap="xs">
