@@ -38,8 +38,6 @@ export function createPersistence(keyValueStorage) {
           // The default of 5 s treats a slow read as an empty one.
           timeout: 0,
           version: FORMAT_VERSION,
-          // repeatFailedWrites reports the failure. Without a handler, redux-persist logs it too.
-          writeFailHandler: () => {},
         },
         reducer,
       ),
