@@ -1,5 +1,3 @@
-import { buildCallTimes } from '@bendwell/domain/consultations';
-
 import { startDeviceSync } from '@/notifications/device-sync';
 import { startNotificationListeners } from '@/notifications/notification-listeners';
 import { startReminderSync } from '@/notifications/reminder-sync';
@@ -7,7 +5,6 @@ import { selectUser } from '@/store/session-slice';
 import { createAccountSubscriptions } from '@/sync/account-subscriptions';
 import { createSubscriptionRegistry } from '@/sync/subscription-registry';
 
-import { PATIENT_ID, toInstant, USER_IDS } from './sample-study';
 import { advanceTime, startStore, stopStores } from './start-store';
 import { createStubServices } from './stub-services';
 
@@ -16,15 +13,6 @@ const stopFunctions = [];
 const stopTasks = () => stopFunctions.splice(0).forEach((stopTask) => stopTask());
 
 afterEach(stopTasks);
-
-/** Priya's call with Margaret at 10:00 tomorrow. */
-export const SCHEDULED_CALL = {
-  ...buildCallTimes(toInstant('2027-03-19T10:00'), 30),
-  status: 'scheduled',
-  patientId: PATIENT_ID,
-  providerUserId: USER_IDS.provider,
-  memberUserIds: Object.values(USER_IDS),
-};
 
 async function launchTasks(services) {
   const { flushStore, store } = await startStore(services);

@@ -16,6 +16,7 @@ export const scenes = [
     steps: ({ page }) => page.getByRole('button', { name: 'Not now' }).scrollIntoViewIfNeeded(),
   },
   { name: 'prompt-denied', login: 'patient', steps: denyThenPress() },
+  { name: 'prompt-provider', login: 'provider', steps: pressInOrder([/^Messages/, 'tab']) },
   {
     name: 'settings',
     login: 'patient',

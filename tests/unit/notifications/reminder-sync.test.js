@@ -3,11 +3,13 @@ import { saveDiaryEntry } from '@/store/diary-slice';
 import { notificationKindSwitched } from '@/store/notifications-slice';
 import { endSession } from '@/store/session-thunks';
 
+import { buildCall } from '../../support/sample-consultations';
 import { buildDiaryEntry, buildPatient, TODAY, toInstant } from '../../support/sample-study';
-import { getCallableInputs, SCHEDULED_CALL, startNotificationTasks } from '../../support/start-notification-tasks';
+import { getCallableInputs, startNotificationTasks } from '../../support/start-notification-tasks';
 import { advanceTime } from '../../support/start-store';
 
-const CALL_DOCUMENTS = { 'consultations/call-1': SCHEDULED_CALL };
+const CALL_DOCUMENTS = buildCall('14:00', { id: 'call-1' });
+const SCHEDULED_CALL = CALL_DOCUMENTS['consultations/call-1'];
 const CANCELLATION_PUSH = { data: { kind: 'callCancelled', consultationId: 'call-1' } };
 const DIARY_ANSWERS = { pain: 3, walkMinutes: 20, steps: null, functionScores: [2, 2, 2, 2, 2] };
 
@@ -88,7 +90,7 @@ describe('a call reminder', () => {
     const phone = await startNotificationTasks(role, CALL_DOCUMENTS);
 
     expect(getReminders(phone, 'callReminder')).toMatchObject([
-      { title: 'Your video call starts at 10:00', triggerAt: toInstant('2027-03-19T09:50'), isExact: true },
+      { title: 'Your video call starts at 14:00', triggerAt: toInstant('2027-03-18T13:50'), isExact: true },
     ]);
   });
 
@@ -103,7 +105,7 @@ describe('a call reminder', () => {
   it('stays reported after it is displayed, so that the server sends no second one', async () => {
     const phone = await startNotificationTasks('patient', CALL_DOCUMENTS);
 
-    await phone.restartApp(() => phone.clock.setTime(toInstant('2027-03-19T09:50:20')));
+    await phone.restartApp(() => phone.clock.setTime(toInstant('2027-03-18T13:50:20')));
 
     expect(getReportedIds(phone)).toEqual(['call-1']);
   });
