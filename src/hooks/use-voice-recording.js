@@ -1,28 +1,26 @@
 import { MAX_MESSAGE_DURATION_SEC } from '@bendwell/domain/media';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { AppState } from 'react-native';
 
 import { useServices } from '@/services/services-context';
 
 const MAX_DURATION_SEC = MAX_MESSAGE_DURATION_SEC.voice;
-const LEVEL_COUNT = 32;
 
 /**
  * Records while mounted, then passes a temporary file to onRecorded unless cancelRecording was called.
  * Calls onClose, which must unmount it, at the limit, in the background and when the screen loses focus.
  */
-export function useVoiceRecording({ onClose, onError, onRecorded }) {
+export function useVoiceRecording({ onClose, onError, onProgress, onRecorded }) {
   const { audioPlayer, audioRecorder } = useServices();
   const navigation = useNavigation();
   const isCancelledRef = useRef(false);
-  const [progress, setProgress] = useState({ elapsedSec: 0, levels: Array(LEVEL_COUNT).fill(0) });
   const closeRecorder = useEffectEvent(onClose);
 
-  const handleProgress = useEffectEvent(({ elapsedSec, level }) => {
-    setProgress(({ levels }) => ({ elapsedSec, levels: [...levels.slice(1), level] }));
+  const handleProgress = useEffectEvent((progress) => {
+    onProgress(progress);
 
-    if (elapsedSec >= MAX_DURATION_SEC) {
+    if (progress.elapsedSec >= MAX_DURATION_SEC) {
       onClose();
     }
   });
@@ -40,7 +38,7 @@ export function useVoiceRecording({ onClose, onError, onRecorded }) {
   useEffect(() => {
     const startRequest = audioPlayer
       .stopPlayback()
-      .then(() => audioRecorder.startRecording({ onProgress: (event) => handleProgress(event) }));
+      .then(() => audioRecorder.startRecording({ onProgress: (progress) => handleProgress(progress) }));
     const subscription = AppState.addEventListener('change', (appState) => appState !== 'active' && closeRecorder());
     const removeBlurListener = navigation.addListener('blur', () => closeRecorder());
 
@@ -58,5 +56,5 @@ export function useVoiceRecording({ onClose, onError, onRecorded }) {
     onClose();
   }
 
-  return { ...progress, cancelRecording };
+  return { cancelRecording };
 }

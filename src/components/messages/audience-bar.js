@@ -73,7 +73,7 @@ function MemberSheet({ patient, user, onDismiss }) {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  audience: { flex: 1 },
+  audience: { flex: 1, paddingVertical: SPACING.xxs },
   bar: { backgroundColor: colors.primaryTint, paddingHorizontal: SPACING.lg },
   control: { alignItems: 'center', flexDirection: 'row', gap: 6, minHeight: MIN_TARGET_SIZE },
 }));
