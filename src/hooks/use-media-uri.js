@@ -7,12 +7,13 @@ import { resolveMediaUri } from '@/media/resolve-media-uri';
 import { useServices } from '@/services/services-context';
 import { selectIsOnline } from '@/store/connection-slice';
 import { observeStore } from '@/store/observe-store';
+import { subscribeToForeground } from '@/utils/subscribe-to-foreground';
 
 const PENDING_RESULT = { error: null, key: null, uri: null };
 
 /**
  * Resolves a media key, which may be null, to { uri, error }. Both are null while it loads. A failure is retried on
- * reconnection. Call markFailed when the image or player cannot load `uri`.
+ * reconnection and on return to the foreground. Call markFailed when the image or player cannot load `uri`.
  */
 export function useMediaUri(key) {
   const services = useServices();
@@ -46,6 +47,8 @@ export function useMediaUri(key) {
 
     return error ? observeStore(store, selectIsOnline, retryOnReconnection) : undefined;
   }, [error, store]);
+
+  useEffect(() => (error ? subscribeToForeground(() => setResult(PENDING_RESULT)) : undefined), [error]);
 
   return {
     error,

@@ -18,7 +18,23 @@ const setMediaMode = (mode) => (preview) =>
 
 const waitForText = (text) => (preview) => preview.waitForText(text);
 
-const disconnect = ({ setOnline }) => setOnline(false);
+async function disconnect({ setOnline, waitUntilIdle }) {
+  // The plan's posters start to download after sign-in has settled.
+  await waitUntilIdle();
+  await setOnline(false);
+}
+
+/** Restarts the app as if it had been closed during Heel slides, at repIndex of the first set. */
+const restartAtRep = (repIndex) => async (preview) => {
+  const checkpoint = { date: new Date().toLocaleDateString('en-CA'), itemId: 'heel-slides', repIndex, setsDone: 0 };
+
+  await preview.page.evaluate(
+    (value) => window.bendwell.services.keyValueStorage.setItem('bendwell:guidedSession', value),
+    JSON.stringify({ checkpoint: JSON.stringify(checkpoint) }),
+  );
+  await preview.restartApp();
+  await preview.pressControl('Continue exercises');
+};
 
 const openList = pressInOrder(EXERCISES_TAB);
 const openVideo = pressInOrder(EXERCISES_TAB, HEEL_SLIDES);
@@ -29,29 +45,27 @@ async function markAllDone({ pressControl }) {
   }
 }
 
-// Runs the count's one-second timers at once for durationSec, then holds the next, so that each variant shows one step.
-const countFor = (durationSec) => async (preview) => {
-  await preview.pressControl('Start exercises');
-  await preview.waitUntilIdle();
-  await preview.page.evaluate((tickCount) => {
+const countUntilHold = runInOrder(
+  ({ setFault }) => setFault({ kind: 'stall', pattern: 'exerciseLogs' }),
+  pressInOrder('I’m ready'),
+  waitForText('Hold it there'),
+);
+const countUntilRest = runInOrder(restartAtRep(9), countUntilHold, waitForText('Have a rest'));
+
+// Postpones the count's one-second timer, so that every variant shows the same step.
+const suspendCount = ({ page }) =>
+  page.evaluate(() => {
     const { setTimeout } = window;
-    let remainingTickCount = tickCount;
 
-    window.setTimeout = (callback, delayMs, ...parameters) => {
-      const getTickDelay = () => (remainingTickCount-- > 0 ? 0 : 600_000);
-
-      return setTimeout(callback, delayMs === 1000 ? getTickDelay() : delayMs, ...parameters);
-    };
-  }, durationSec);
-  await preview.setFault({ kind: 'stall', pattern: 'exerciseLogs' });
-  await preview.pressControl('I’m ready');
-};
+    window.setTimeout = (callback, delayMs) => setTimeout(callback, delayMs === 1000 ? 600_000 : delayMs);
+  });
 
 async function showDayBeforePlan({ page, pressControl, restartApp }) {
-  // This patient's plan began two days ago. The clock goes back so that the day before is in the current week.
+  // This patient's plan began two days ago. With the clock set back, Monday precedes it on any day of the week.
   await page.clock.setSystemTime(Date.now() - 3 * DAY_MS);
   await restartApp();
   await pressControl(...EXERCISES_TAB);
+  await pressControl('Monday', 'tab');
 }
 
 const downloadTwo = pressInOrder(EXERCISES_TAB, 'Download: Heel slides', 'Download: Quad sets');
@@ -92,12 +106,13 @@ const patientScenes = [
   { name: 'video-failed', expectedConsole: FAILED_REQUEST, steps: runInOrder(setMediaMode('fail'), openVideo) },
   { name: 'video-offline', steps: runInOrder(disconnect, openVideo) },
   { name: 'guided-introduction', steps: pressInOrder('Start exercises') },
-  { name: 'guided-hold', steps: runInOrder(countFor(173), waitForText('Set 2'), waitForText('Rep 4')) },
-  { name: 'guided-rest', steps: runInOrder(countFor(121), waitForText('Have a rest')) },
+  { name: 'guided-hold', steps: runInOrder(restartAtRep(3), countUntilHold, suspendCount) },
+  { name: 'guided-rest', steps: runInOrder(countUntilRest, suspendCount) },
+  { name: 'guided-continuation', steps: restartAtRep(3) },
   { name: 'guided-paused', steps: pressInOrder('Start exercises', 'I’m ready', 'Pause') },
   {
     name: 'guided-summary',
-    steps: runInOrder(countFor(375), waitForText('Get into position'), skipExercise, skipExercise),
+    steps: runInOrder(countUntilRest, pressInOrder('Skip rest'), skipExercise, skipExercise, skipExercise),
   },
 ];
 

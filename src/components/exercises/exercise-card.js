@@ -76,7 +76,6 @@ export function ExerciseCard({ action, item, status, onOpen }) {
             </View>
             {status ? <StatusChip {...status} /> : null}
           </Column>
-          {isNarrow ? null : <Icon color="textSecondary" name="chevron-right" />}
         </Row>
       </Touchable>
       <CardFooter action={action} item={item} />

@@ -23,7 +23,7 @@ export function ExercisePicture({ exerciseId, size = 'thumbnail' }) {
 
 const styles = StyleSheet.create({
   banner: { aspectRatio: 16 / 9 },
-  compact: { borderRadius: RADII.control, height: 104, width: 104 },
+  compact: { borderRadius: RADII.control, height: 88, width: 136 },
   featured: { aspectRatio: 2, borderRadius: RADII.control },
   thumbnail: { borderRadius: RADII.thumbnail, height: 50, width: 72 },
 });

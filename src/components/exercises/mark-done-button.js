@@ -12,7 +12,6 @@ export function MarkDoneButton({ date, isDone, item }) {
   const dispatch = useDispatch();
   const showToast = useToast();
   const showError = useErrorToast();
-  const title = t(isDone ? 'markNotDone' : 'markDone');
 
   async function toggleDone() {
     await dispatch(saveExerciseLog(date, (log) => setItemDone(log, item, !isDone)));
@@ -23,9 +22,9 @@ export function MarkDoneButton({ date, isDone, item }) {
 
   return (
     <TextLink
-      aria-label={`${title}: ${item.name}`}
+      aria-label={t(isDone ? 'undoLabel' : 'markDoneLabel', { name: item.name })}
       icon={isDone ? 'undo' : 'check-circle-outline'}
-      title={title}
+      title={t(isDone ? 'undo' : 'markDone')}
       onPress={run}
     />
   );

@@ -1,24 +1,26 @@
 import { addDays, DATE_FORMAT } from '@bendwell/domain/time';
 import moment from 'moment';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 
 import { Icon } from '@/components/icon';
+import { Row } from '@/components/layout';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { useDayPlan } from '@/hooks/use-day-plan';
-import { makeStyles, MIN_TARGET_SIZE, RADII, SPACING } from '@/theme';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
+import { makeStyles, RADII, SPACING } from '@/theme';
 import { formatDate } from '@/utils/format-dates';
 
 const ICONS_BY_PROGRESS = { all: 'check-circle', none: 'circle-outline', some: 'circle-slice-3' };
 
 export function WeekSelector({ patientId, selectedDate, today, onSelect }) {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const monday = moment(today).startOf('isoWeek').format(DATE_FORMAT);
   const dates = Array.from({ length: 7 }, (_, index) => addDays(monday, index));
 
   return (
-    <ScrollView contentContainerStyle={styles.week} horizontal role="tablist" showsHorizontalScrollIndicator={false}>
+    <Row align="stretch" role="tablist" style={[styles.week, isNarrow && styles.narrowWeek]}>
       {dates.map((date) => (
         <DayCell
           key={date}
@@ -29,7 +31,7 @@ export function WeekSelector({ patientId, selectedDate, today, onSelect }) {
           onPress={() => onSelect(date)}
         />
       ))}
-    </ScrollView>
+    </Row>
   );
 }
 
@@ -74,8 +76,8 @@ const useStyles = makeStyles(({ colors }) => ({
     gap: 1,
     justifyContent: 'center',
     minHeight: 76,
-    minWidth: MIN_TARGET_SIZE,
   },
+  narrowWeek: { paddingHorizontal: SPACING.xxs },
   selectedCell: { backgroundColor: colors.onHeader },
-  week: { flexGrow: 1, paddingBottom: SPACING.sm, paddingHorizontal: SPACING.sm },
+  week: { paddingBottom: SPACING.sm, paddingHorizontal: SPACING.sm },
 }));

@@ -7,7 +7,7 @@ import { ProgressBar } from '@/components/progress-bar';
 import { Text } from '@/components/text';
 import { getPhaseDurationSec } from '@/exercises/guided-timing';
 import { useIsNarrow } from '@/hooks/use-is-narrow';
-import { makeStyles, RADII, TYPOGRAPHY } from '@/theme';
+import { makeStyles, RADII, SPACING, TYPOGRAPHY } from '@/theme';
 
 const MAX_SEGMENT_COUNT = 12;
 const MOVEMENT_PHASES = ['move', 'return'];
@@ -21,7 +21,7 @@ export function GuidedCount({ isPaused, item, nextItem, step }) {
   const textProps = { align: isNarrow ? 'left' : 'center', maxFontSizeMultiplier: 1.4 };
 
   return (
-    <Column gap="md" justify="space-between" padding="md" style={styles.panel}>
+    <Column gap="sm" justify="space-between" padding="md" style={styles.panel}>
       <PhaseLayout align="center" gap="sm" justify="center" style={styles.panel}>
         <PhaseRing isCompact={isNarrow} isPaused={isPaused} item={item} step={step} />
         <Column flex={isNarrow ? 1 : undefined}>
@@ -83,7 +83,7 @@ function Counter({ index, labelKey, total }) {
       : Array.from({ length: total }, (_, segmentIndex) => (segmentIndex <= index ? 1 : 0));
 
   return (
-    <Column flex={1} gap="xs" justify="space-between" padding="md" style={styles.counter}>
+    <Column flex={1} gap="xs" justify="space-between" style={styles.counter}>
       <Text color="textSecondary" maxFontSizeMultiplier={1.4} style={styles.counterText}>
         <Text maxFontSizeMultiplier={1.4} variant="title2">
           {t(labelKey, { number: index + 1 })}
@@ -100,7 +100,12 @@ function Counter({ index, labelKey, total }) {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  counter: { backgroundColor: colors.background, borderRadius: RADII.card },
+  counter: {
+    backgroundColor: colors.background,
+    borderRadius: RADII.card,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
   counterText: { fontSize: TYPOGRAPHY.title3.fontSize, lineHeight: TYPOGRAPHY.title2.lineHeight },
   panel: { flexGrow: 1 },
   segment: { flex: 1 },

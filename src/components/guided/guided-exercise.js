@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
@@ -18,10 +19,16 @@ import { makeStyles } from '@/theme';
 export function GuidedExercise({ session, startPosition, onFinish, onSkip }) {
   const styles = useStyles();
   const isFocused = useIsFocused();
+  const scrollViewRef = useRef(null);
   const [item, nextItem] = session.queuedItems;
   const counter = useGuidedExercise({ item, startPosition, onFinish });
   const { status, step } = counter;
   const isWaiting = status === 'waiting';
+
+  // Reading the instructions may have scrolled the video out of view.
+  useEffect(() => {
+    scrollViewRef.current.scrollTo({ animated: false, y: 0 });
+  }, [isWaiting]);
 
   return (
     <Screen
@@ -30,13 +37,7 @@ export function GuidedExercise({ session, startPosition, onFinish, onSkip }) {
       isScrollable={false}
     >
       {isFocused ? <KeepAwake /> : null}
-      {/* The key resets the scroll position, which reading the instructions may have moved. */}
-      <ScreenScrollView
-        key={isWaiting ? 'introduction' : 'count'}
-        gap="none"
-        padding="none"
-        style={isWaiting ? null : styles.count}
-      >
+      <ScreenScrollView ref={scrollViewRef} gap="none" padding="none" style={isWaiting ? null : styles.count}>
         <GuidedClip exerciseId={item.exerciseId} status={status} step={step} />
         {isWaiting ? (
           <GuidedIntroduction item={item} startPosition={step} />
