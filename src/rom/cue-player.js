@@ -15,8 +15,8 @@ export function createCuePlayer(speechSynthesizer, motion) {
     spokenStep = step;
     speechSynthesizer.speak(i18n.t(`rom:steps.${step}.cue`, { context: motion }));
 
-    // The other steps start inside a window, where the motor would disturb the accelerometer.
-    if (step === 'countdown' || step === 'move') {
+    // "zero", "hold" and "held" start inside a window, where the motor would disturb the accelerometer.
+    if (step === 'move') {
       Vibration.vibrate();
     }
   };

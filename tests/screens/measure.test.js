@@ -5,7 +5,7 @@ import { App } from '@/app';
 
 import { measureBend, moveKnee, zeroPhone } from '../support/measure-steps';
 import { createStubServices, openApp, setAppState } from '../support/open-app';
-import { buildPatient, buildPlan } from '../support/sample-study';
+import { buildPatient, buildPlan, TODAY, USER_IDS } from '../support/sample-study';
 
 const getWrittenReadings = (app) =>
   app.services.firebase.writeDocument.mock.calls
@@ -56,6 +56,8 @@ test('offers the other knee when both were operated on', async () => {
 
 test('a failed save can be repeated without a second reading', async () => {
   const app = await openApp('patient');
+  // redux-persist logs each failed write outside production.
+  const consoleSpy = jest.spyOn(console, 'error').mockImplementation(() => {});
 
   app.services.keyValueStorage.setWriteFailure(true);
   await measureBend(app, 80);
@@ -63,6 +65,7 @@ test('a failed save can be repeated without a second reading', async () => {
   app.services.keyValueStorage.setWriteFailure(false);
   await app.pressControl('Save reading');
   await app.findByText('Sent');
+  consoleSpy.mockRestore();
 
   expect(getWrittenReadings(app)).toMatchObject([{ angleDeg: 80 }]);
 });
@@ -83,6 +86,17 @@ test('stops the sensor when the app goes to the background', async () => {
   act(() => setAppState('background'));
 
   expect(app.getByText('Measuring stopped')).toBeOnTheScreen();
+  expect(app.services.motionSensor.isRunning()).toBe(false);
+});
+
+test('stops the sensor when another screen opens on top', async () => {
+  const app = await openApp('patient');
+  const data = { eventId: 'reminder-1', kind: 'diaryReminder', date: TODAY, userId: USER_IDS.patient };
+
+  await zeroPhone(app);
+  await act(async () => app.services.pushMessaging.tapPush({ data }));
+  await app.findByText('How is your pain today?');
+
   expect(app.services.motionSensor.isRunning()).toBe(false);
 });
 

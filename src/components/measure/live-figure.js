@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.control,
     flexGrow: 1,
     justifyContent: 'center',
-    minHeight: 160,
+    minHeight: 180,
     overflow: 'hidden',
   },
   mirrored: { transform: [{ scaleX: -1 }] },

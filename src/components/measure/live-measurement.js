@@ -17,6 +17,7 @@ import { Text } from '@/components/text';
 import { useAndroidBack } from '@/hooks/use-android-back';
 import { useAttempt } from '@/hooks/use-attempt';
 import { useDoublePress } from '@/hooks/use-double-press';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { selectGoalDeg } from '@/store/rom-slice';
 
 /** Runs one attempt for as long as it is mounted. */
@@ -24,6 +25,7 @@ export function LiveMeasurement({ patient, selection, onCancel, onFinish }) {
   const { knee, motion } = selection;
   const { t } = useTranslation('rom');
   const navigation = useNavigation();
+  const hasRoomForFigure = !useIsNarrow();
   const goalDeg = useSelector((state) => selectGoalDeg(state, patient, selection));
   const { angleDeg, liveAngleDeg, status } = useAttempt(motion, onFinish);
   const closeProps = useDoublePress(t('live.tapAgain'), navigation.goBack);
@@ -49,7 +51,9 @@ export function LiveMeasurement({ patient, selection, onCancel, onFinish }) {
     >
       <Card gap="xs" padding="xs" style={styles.dialCard}>
         <AngleDial angleDeg={angleDeg} goalDeg={goalDeg} liveAngleDeg={liveAngleDeg} motion={motion} />
-        <LiveFigure knee={knee} liveAngleDeg={liveAngleDeg} motion={motion} step={status.step} />
+        {hasRoomForFigure ? (
+          <LiveFigure knee={knee} liveAngleDeg={liveAngleDeg} motion={motion} step={status.step} />
+        ) : null}
       </Card>
       <StepCard motion={motion} status={status} />
     </Screen>
@@ -87,6 +91,6 @@ function StepCard({ motion, status: { progress, remainingSec, step } }) {
 }
 
 const styles = StyleSheet.create({
-  dialCard: { flexGrow: 1 },
+  dialCard: { flexGrow: 1, justifyContent: 'center' },
   unit: { marginTop: -4 },
 });

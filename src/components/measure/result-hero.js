@@ -7,6 +7,7 @@ import { Column } from '@/components/layout';
 import { SyncStateChip } from '@/components/sync-status';
 import { Text } from '@/components/text';
 import { createPoint, findTrend, getSeriesKey } from '@/rom/series';
+import { SPACING } from '@/theme';
 import { formatAngle, formatAngleDirection, formatAngleMagnitude } from '@/utils/format-angles';
 import { formatDayInSentence } from '@/utils/format-dates';
 import { getFirstName } from '@/utils/names';
@@ -36,12 +37,11 @@ export function ResultHero({ earlierReadings, goalDeg, patient, reading, today }
           size={200}
           strokeWidth={14}
         >
+          {reading.motion === 'extension' ? <RingCaption text={t(`knees.${reading.knee}`)} /> : null}
           <Text color="onHeader" maxFontSizeMultiplier={1} variant="display">
             {formatAngleMagnitude(reading)}
           </Text>
-          <Text color="onHeaderSecondary" maxFontSizeMultiplier={1.15} variant="detail">
-            {formatAngleDirection(reading) ?? seriesName}
-          </Text>
+          <RingCaption text={formatAngleDirection(reading) ?? seriesName} />
         </CircularProgress>
         <Column gap="xxs" style={styles.summary}>
           <Text align="center" color="onHeader" role="heading" variant="title1">
@@ -57,6 +57,14 @@ export function ResultHero({ earlierReadings, goalDeg, patient, reading, today }
   );
 }
 
+function RingCaption({ text }) {
+  return (
+    <Text color="onHeaderSecondary" maxFontSizeMultiplier={1.15} variant="detail">
+      {text}
+    </Text>
+  );
+}
+
 function getMilestone(reading, earlierReadings, trend) {
   if (earlierReadings.length === 0) {
     return 'first';
@@ -68,5 +76,5 @@ function getMilestone(reading, earlierReadings, trend) {
 }
 
 const styles = StyleSheet.create({
-  summary: { marginBottom: 4, marginTop: 8 },
+  summary: { marginBottom: SPACING.xxs, marginTop: SPACING.xs },
 });

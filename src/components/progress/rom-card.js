@@ -39,7 +39,7 @@ export function RomCard({ patient, seriesKey, today, onMeasure, onSelectSeries }
   }
 
   return (
-    <Card gap="none" style={styles.card}>
+    <Card gap="xxs" style={styles.card}>
       <Touchable
         aria-label={t('chart.chooseLabel', { series: t(`series.${series.key}`) })}
         style={styles.selector}
@@ -85,5 +85,5 @@ function FirstReadingCard({ knee, onMeasure }) {
 const styles = StyleSheet.create({
   card: { paddingBottom: SPACING.sm, paddingTop: SPACING.xxs },
   figure: { borderRadius: RADII.control, height: 180 },
-  selector: { alignItems: 'center', flexDirection: 'row', marginBottom: -SPACING.xs, minHeight: MIN_TARGET_SIZE },
+  selector: { alignItems: 'center', flexDirection: 'row', marginBottom: -SPACING.sm, minHeight: MIN_TARGET_SIZE },
 });

@@ -6,12 +6,12 @@ import { makeStyles } from '@/theme';
 import { formatDate } from '@/utils/format-dates';
 
 const MIN_BAR_HEIGHT = 4;
-const MAX_BAR_HEIGHT = 46;
+const MAX_BAR_HEIGHT = 60;
 
-/** `days` is [{ date, value }]. A null value has a dash and no bar, so that it differs from 0. */
-export function WeekBars({ days, highlightedDate }) {
+/** `days` is [{ date, value }]. A null value has a dash and no bar, unlike 0. A larger value extends scaleMax. */
+export function WeekBars({ days, highlightedDate, scaleMax }) {
   const styles = useStyles();
-  const maxValue = Math.max(1, ...days.map(({ value }) => value ?? 0));
+  const maxValue = Math.max(scaleMax, ...days.map(({ value }) => value ?? 0));
   const getBarHeight = (value) => (value === null ? 0 : Math.max((MAX_BAR_HEIGHT * value) / maxValue, MIN_BAR_HEIGHT));
 
   return (

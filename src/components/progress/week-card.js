@@ -1,3 +1,4 @@
+import { MAX_FUNCTION_TOTAL, PAIN_RANGE } from '@bendwell/domain/diary';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -16,9 +17,9 @@ import { formatDayInSentence } from '@/utils/format-dates';
 import { summarizeWeek } from '@/utils/summarize-week';
 
 const METRICS = {
-  function: { field: 'functionTotal', improvingTrend: 'up', minChange: 1 },
-  pain: { field: 'pain', improvingTrend: 'down', minChange: 1 },
-  walking: { field: 'walkMinutes', improvingTrend: 'up', minChange: 5 },
+  function: { field: 'functionTotal', improvingTrend: 'up', minChange: 1, scaleMax: MAX_FUNCTION_TOTAL },
+  pain: { field: 'pain', improvingTrend: 'down', minChange: 1, scaleMax: PAIN_RANGE.max },
+  walking: { field: 'walkMinutes', improvingTrend: 'up', minChange: 5, scaleMax: 30 },
 };
 const TREND_ICONS = { down: 'arrow-down', level: 'arrow-right', up: 'arrow-up' };
 
@@ -63,7 +64,7 @@ export function WeekCard({ metric, patientId, today }) {
               </Row>
             ) : null}
           </Column>
-          <WeekBars days={days} highlightedDate={latestDay?.date} />
+          <WeekBars days={days} highlightedDate={latestDay?.date} scaleMax={METRICS[metric].scaleMax} />
         </Row>
       </Card>
       {isChartOpen ? (

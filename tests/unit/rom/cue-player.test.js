@@ -17,8 +17,8 @@ function playSteps(steps) {
   return { spokenTexts: speechSynthesizer.getSpokenTexts(), vibratedSteps };
 }
 
-test('vibrates only at the steps that start outside a window', () => {
-  expect(playSteps(['countdown', 'zero', 'move', 'hold', 'held']).vibratedSteps).toEqual(['countdown', 'move']);
+test('vibrates only between the zero and the hold', () => {
+  expect(playSteps(['countdown', 'zero', 'move', 'hold', 'held']).vibratedSteps).toEqual(['move']);
 });
 
 test('does not repeat itself while a hold keeps breaking', () => {
