@@ -94,8 +94,14 @@ window.participant = {
   readState,
   signIn: firebase.signIn,
 
-  /** Ends the media with no event on this side, as a change of network does. */
-  cutConnections: () => connections.forEach((connection) => connection.close()),
+  /** Imitates a change of network: the media ends, and the dead connection still accepts late candidates. */
+  cutConnections() {
+    for (const connection of connections) {
+      connection.addIceCandidate = async () => {};
+
+      connection.close();
+    }
+  },
 
   setTransport(nextTransport) {
     transport = nextTransport;
