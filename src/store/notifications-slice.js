@@ -115,9 +115,3 @@ export function selectNotificationKinds(state) {
 
   return !user || (patient && isReadOnly(patient)) ? NO_KINDS : KINDS_BY_ROLE[user.role];
 }
-
-export const requestNotificationPermission =
-  () =>
-  async (dispatch, getState, { permissions }) => {
-    dispatch(notificationPermissionChanged(await permissions.requestPermission('notifications')));
-  };

@@ -4,21 +4,33 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '@/components/button';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useServices } from '@/services/services-context';
-import { requestNotificationPermission, selectNotificationPermission } from '@/store/notifications-slice';
+import { notificationPermissionChanged, selectNotificationPermission } from '@/store/notifications-slice';
 import { selectUser } from '@/store/session-slice';
-import { useErrorToast } from '@/toast/toast-provider';
+import { useErrorToast, useToast } from '@/toast/toast-provider';
 
 /** Shows the system's prompt, or opens system settings once the permission has been denied. */
 export function AllowNotificationsButton(props) {
   const { t } = useTranslation('notifications');
   const { permissions } = useServices();
   const dispatch = useDispatch();
+  const showError = useErrorToast();
+  const showToast = useToast();
   const { role } = useSelector(selectUser);
   const isDenied = useSelector(selectNotificationPermission) === 'denied';
 
-  const allowNotifications = () => (isDenied ? permissions.openSettings() : dispatch(requestNotificationPermission()));
+  async function requestPermission() {
+    const status = await permissions.requestPermission('notifications');
 
-  const { isBusy, run } = useAsyncAction(allowNotifications, { onError: useErrorToast() });
+    dispatch(notificationPermissionChanged(status));
+
+    if (status === 'granted') {
+      showToast(t('allowed', { context: role }));
+    }
+  }
+
+  const { isBusy, run } = useAsyncAction(isDenied ? permissions.openSettings : requestPermission, {
+    onError: showError,
+  });
   const title = isDenied ? t('actions.openSystemSettings') : t('allow', { context: role });
 
   return <Button isBusy={isBusy} size="small" title={title} onPress={run} {...props} />;
