@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigationState } from '@react-navigation/native';
+import { useIsFocused, useNavigation, useNavigationState } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { AppState } from 'react-native';
 import { useDispatch } from 'react-redux';
@@ -7,11 +7,12 @@ import { ROUTES } from '@/navigation/routes';
 import { markResourcesSeen } from '@/store/resources-slice';
 
 /**
- * Marks the resources shown as seen when another tab is selected or the app goes to the background. Opening an
- * article does not end the visit. newestPublishedAt is that of the first listed resource, or 0 for an empty list.
+ * Marks the resources shown as seen when the user leaves Learn for another tab, for Settings or for another app.
+ * newestPublishedAt is that of the first listed resource, or 0 for an empty list.
  */
 export function useLearnVisit(newestPublishedAt, onTabLeave) {
   const dispatch = useDispatch();
+  const navigation = useNavigation();
   const isFocused = useIsFocused();
   const isSelectedTab = useNavigationState(({ index, routes }) => routes[index].name === ROUTES.learn);
   const newestShownAtRef = useRef(0);
@@ -21,8 +22,10 @@ export function useLearnVisit(newestPublishedAt, onTabLeave) {
   useEffect(() => {
     if (isFocused) {
       newestShownAtRef.current = Math.max(newestShownAtRef.current, newestPublishedAt);
+    } else if (navigation.getParent().getState().routes.at(-1).name === ROUTES.settings) {
+      endVisit();
     }
-  }, [isFocused, newestPublishedAt]);
+  }, [isFocused, navigation, newestPublishedAt]);
 
   useEffect(() => {
     if (!isSelectedTab) {

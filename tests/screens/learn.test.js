@@ -63,6 +63,14 @@ test('leaving the app ends the visit', async () => {
   await waitUntilSeen(app);
 });
 
+test('opening Settings ends the visit', async () => {
+  const app = await openLearn();
+
+  await app.pressControl('Settings');
+
+  await waitUntilSeen(app);
+});
+
 test('a topic hides the other topics', async () => {
   const app = await openLearn();
 

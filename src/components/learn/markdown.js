@@ -1,12 +1,13 @@
 import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { Icon } from '@/components/icon';
 import { Column, Row } from '@/components/layout';
 import { MarkdownText } from '@/components/learn/markdown-text';
 import { Notice } from '@/components/notice';
 import { NumberedStep } from '@/components/numbered-step';
 import { Text } from '@/components/text';
-import { SPACING } from '@/theme';
+import { SPACING, TYPOGRAPHY } from '@/theme';
 import { parseMarkdown } from '@/utils/parse-markdown';
 
 const COMPONENTS_BY_TYPE = {
@@ -79,13 +80,19 @@ function OrderedList({ node }) {
 }
 
 function BulletList({ node }) {
+  const { fontScale } = useWindowDimensions();
+
   return (
     <Column gap="xs">
       {node.children.map((item, index) => (
         <Row key={index} align="flex-start" gap="sm">
-          <Text align="center" aria-hidden color="primary" style={styles.bullet} variant="title3">
-            •
-          </Text>
+          <Column
+            align="center"
+            justify="center"
+            style={[styles.bullet, { height: TYPOGRAPHY.body.lineHeight * fontScale }]}
+          >
+            <Icon name="circle-medium" size={20} />
+          </Column>
           <Column flex={1}>
             <Blocks nodes={item.children} />
           </Column>

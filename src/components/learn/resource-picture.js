@@ -9,7 +9,7 @@ const ICON_SIZES = { banner: 64, compact: 40, featured: 64, thumbnail: 26 };
 
 const FALLBACKS_BY_KIND = {
   education: { icon: 'book-open-page-variant', ...TONES.primary },
-  studyResource: { icon: 'bullhorn-variant', ...TONES.accent },
+  studyResource: { icon: 'bullhorn', ...TONES.accent },
 };
 
 /** `size` is "thumbnail", "compact", "featured" or "banner". */

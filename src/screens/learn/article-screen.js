@@ -45,7 +45,7 @@ export function ArticleScreen({ navigation, route }) {
         {resource.mediaKey ? <ResourceMedia resource={resource} /> : null}
         <Column gap="md" padding="lg">
           <Column gap="xxs">
-            <Text role="heading" variant="title1">
+            <Text maxFontSizeMultiplier={1.5} role="heading" variant="title1">
               {resource.title}
             </Text>
             <Text color="textSecondary" variant="detail">

@@ -53,6 +53,18 @@ export function ResourceEditorScreen({ route }) {
     >
       <FormInput control={control} label={t('fields.title')} name="title" />
       <TopicField form={form} />
+      <FormChoiceGroup
+        control={control}
+        label={t('fields.kind')}
+        name="kind"
+        options={RESOURCE_KINDS.map((value) => ({ value, label: t(`kinds.${value}`) }))}
+      />
+      <FormChoiceGroup
+        control={control}
+        label={t('fields.audience')}
+        name="audience"
+        options={AUDIENCES.map((value) => ({ value, label: t(`audienceOptions.${value}`) }))}
+      />
       <BodyField control={control} />
       <MediaField
         hint={t('fields.mediaHint', { maxSizeMb: MAX_SIZE_MB.video })}
@@ -70,19 +82,6 @@ export function ResourceEditorScreen({ route }) {
           name="posterKey"
         />
       ) : null}
-      <FormChoiceGroup
-        control={control}
-        label={t('fields.kind')}
-        name="kind"
-        options={RESOURCE_KINDS.map((value) => ({ value, label: t(`kinds.${value}`) }))}
-      />
-      <FormChoiceGroup
-        control={control}
-        label={t('fields.audience')}
-        layout="list"
-        name="audience"
-        options={AUDIENCES.map((value) => ({ value, label: t(`audiences.${value}`) }))}
-      />
     </EditorScreen>
   );
 }
