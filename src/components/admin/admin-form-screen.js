@@ -1,5 +1,6 @@
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { CredentialsScreen } from '@/components/admin/credentials-screen';
 import { Button } from '@/components/button';
@@ -22,7 +23,11 @@ export function AdminFormScreen({ adminForm, children, isDestructive = false, su
   const footer = (
     <Column gap="xs">
       <FieldError label={title} message={errorCount > 0 ? t('form.invalid', { count: errorCount }) : null} />
-      <ErrorNotice error={submitError} />
+      {submitError ? (
+        <ScrollView style={styles.error}>
+          <ErrorNotice error={submitError} />
+        </ScrollView>
+      ) : null}
       <Button
         isBusy={isSubmitting}
         title={submitLabel ?? title}
@@ -38,3 +43,8 @@ export function AdminFormScreen({ adminForm, children, isDestructive = false, su
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // A refusal can list a provider's whole caseload, and the footer does not scroll.
+  error: { maxHeight: 170 },
+});

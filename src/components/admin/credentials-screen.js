@@ -52,6 +52,7 @@ export function CredentialsScreen({ credentials: { displayName, email, temporary
             align="center"
             aria-label={[...temporaryPassword].join(' ').replaceAll('-', t('credentials.hyphen'))}
             color="primary"
+            maxFontSizeMultiplier={1.4}
             selectable
             variant={isNarrow ? 'title2' : 'title1'}
           >

@@ -7,8 +7,10 @@ import { ListCard } from '@/components/card';
 import { SectionHeading } from '@/components/section-heading';
 import { ROUTES } from '@/navigation/routes';
 import { selectExercises } from '@/store/exercises-slice';
+import { selectResources } from '@/store/resources-slice';
 import { selectProviders, selectRosterPatients } from '@/store/roster-slice';
 import { selectStudySettings } from '@/store/study-slice';
+import { formatDate } from '@/utils/format-dates';
 
 export function StudyMenu() {
   const { t } = useTranslation('admin');
@@ -16,9 +18,11 @@ export function StudyMenu() {
   const patients = useSelector(selectRosterPatients);
   const providers = useSelector(selectProviders).filter((provider) => provider.isActive);
   const exercises = useSelector(selectExercises).filter((exercise) => !exercise.isArchived);
+  const resources = useSelector(selectResources).filter((resource) => resource.isPublished);
   const settings = useSelector(selectStudySettings);
   const familyCount = patients.flatMap((patient) => patient.familyUserIds).length;
   const adminCount = providers.filter((provider) => provider.isAdmin).length;
+  const latestResourceDate = resources[0] && formatDate(resources[0].publishedAt, 'dayMonth');
 
   return (
     <>
@@ -44,7 +48,7 @@ export function StudyMenu() {
         />
         <MenuRow
           icon="book-open-blank-variant-outline"
-          subtitle={t('menu.resourcesDetail')}
+          subtitle={t('menu.resourcesDetail', { count: resources.length, date: latestResourceDate })}
           title={t('menu.resources')}
           onPress={() => navigate(ROUTES.library, { section: 'resources' })}
         />
