@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState, Vibration } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { advanceStep, createReadyStep } from '@/exercises/guided-timing';
+import { advanceStep, createReadyStep, READY_SEC } from '@/exercises/guided-timing';
 import { getSpokenCue } from '@/exercises/spoken-cues';
 import { useServices } from '@/services/services-context';
 import { recordCompletedRep, selectIsMuted } from '@/store/guided-session-slice';
@@ -43,6 +43,8 @@ export function useGuidedExercise({ item, startPosition, onFinish }) {
     setStatus('paused');
     speechSynthesizer.stop();
   }
+
+  const skipRest = () => enterStep({ ...step, remainingSec: READY_SEC });
 
   const handleInterruption = useEffectEvent(pauseCounting);
 
@@ -91,5 +93,5 @@ export function useGuidedExercise({ item, startPosition, onFinish }) {
     return () => clearTimeout(timer);
   }, [status, step]);
 
-  return { pauseCounting, startCounting, status, step };
+  return { pauseCounting, skipRest, startCounting, status, step };
 }

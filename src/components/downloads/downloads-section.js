@@ -6,7 +6,6 @@ import { ListCard } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { ListRow } from '@/components/list-row';
 import { SectionHeading } from '@/components/section-heading';
-import { TextLink } from '@/components/text-link';
 import { ROUTES } from '@/navigation/routes';
 import {
   downloadRemoved,
@@ -49,17 +48,14 @@ export function DownloadsSummaryCard({ subtitle, onPress }) {
       />
       {pendingKeys.length > 0 ? (
         <ListRow
-          leading={<Icon name="progress-download" />}
-          title={t(statuses.includes('offline') ? 'downloads.waiting' : 'downloads.pending', {
+          hasChevron={false}
+          leading={<Icon name="close-circle-outline" />}
+          subtitle={t(statuses.includes('offline') ? 'downloads.waiting' : 'downloads.pending', {
             count: pendingKeys.length,
           })}
-          trailing={
-            <TextLink
-              aria-label={t('downloads.cancelAll')}
-              title={t('actions.cancel')}
-              onPress={() => pendingKeys.forEach((key) => dispatch(downloadRemoved(key)))}
-            />
-          }
+          title={t('downloads.cancelAll')}
+          titleColor="primary"
+          onPress={() => pendingKeys.forEach((key) => dispatch(downloadRemoved(key)))}
         />
       ) : null}
       {filterKeys('failed', 'none').length > 0 ? (

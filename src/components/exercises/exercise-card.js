@@ -25,6 +25,7 @@ const describeItem = (item, status) =>
 /** `status` is the props of a StatusChip, or null. `action` goes beside the download control. */
 export function FeaturedExerciseCard({ action, item, status, onOpen, onStart }) {
   const { t } = useTranslation('exercises');
+  const TitleLayout = useIsNarrow() ? Column : Row;
 
   return (
     <Card gap="xs" padding="xs">
@@ -36,7 +37,7 @@ export function FeaturedExerciseCard({ action, item, status, onOpen, onStart }) 
         </Row>
       </Touchable>
       <Column gap="sm" style={styles.featuredBody}>
-        <Row gap="xs" wrap>
+        <TitleLayout gap="xs">
           <Touchable aria-label={describeItem(item, status)} style={styles.featuredTitle} onPress={onOpen}>
             <Text variant="title2">{item.name}</Text>
             <Text color="textSecondary" variant="detail">
@@ -50,7 +51,7 @@ export function FeaturedExerciseCard({ action, item, status, onOpen, onStart }) 
             title={t('start')}
             onPress={onStart}
           />
-        </Row>
+        </TitleLayout>
         <PrescriptionRow prescription={item} />
       </Column>
       <CardFooter action={action} item={item} />
@@ -114,7 +115,7 @@ const styles = StyleSheet.create({
   controlRow: { columnGap: SPACING.xs },
   controls: { marginBottom: -SPACING.xs, paddingHorizontal: SPACING.xs },
   featuredBody: { paddingHorizontal: SPACING.xs, paddingVertical: SPACING.xxs },
-  featuredTitle: { flexBasis: 160, flexGrow: 1 },
+  featuredTitle: { flexGrow: 1, flexShrink: 1 },
   note: { paddingBottom: SPACING.xxs, paddingHorizontal: SPACING.xs },
   pictureChips: { left: SPACING.xs, position: 'absolute', right: SPACING.xs, top: SPACING.xs },
 });

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { CircularProgress } from '@/components/circular-progress';
 import { Icon } from '@/components/icon';
@@ -10,22 +11,24 @@ import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { makeStyles, RADII, SPACING, TYPOGRAPHY } from '@/theme';
 
 const MAX_SEGMENT_COUNT = 12;
+const MIN_REGULAR_HEIGHT = 800;
 const MOVEMENT_PHASES = ['move', 'return'];
 
 export function GuidedCount({ isPaused, item, nextItem, step }) {
   const { t } = useTranslation('exercises');
   const styles = useStyles();
-  const isNarrow = useIsNarrow();
-  const PhaseLayout = isNarrow ? Row : Column;
+  const { height } = useSafeAreaFrame();
+  const isCompact = useIsNarrow() || height < MIN_REGULAR_HEIGHT;
+  const PhaseLayout = isCompact ? Row : Column;
   const textKey = `guided.phases.${isPaused ? 'paused' : step.phase}`;
-  const textProps = { align: isNarrow ? 'left' : 'center', maxFontSizeMultiplier: 1.4 };
+  const textProps = { align: isCompact ? 'left' : 'center', maxFontSizeMultiplier: 1.4 };
 
   return (
     <Column gap="sm" justify="space-between" padding="md" style={styles.panel}>
       <PhaseLayout align="center" gap="sm" justify="center" style={styles.panel}>
-        <PhaseRing isCompact={isNarrow} isPaused={isPaused} item={item} step={step} />
-        <Column flex={isNarrow ? 1 : undefined}>
-          <Text {...textProps} role="heading" variant={isNarrow ? 'title2' : 'title1'}>
+        <PhaseRing isCompact={isCompact} isPaused={isPaused} item={item} step={step} />
+        <Column flex={isCompact ? 1 : undefined}>
+          <Text {...textProps} role="heading" variant={isCompact ? 'title2' : 'title1'}>
             {t(`${textKey}.title`)}
           </Text>
           <Text {...textProps} color="textSecondary">
@@ -77,6 +80,7 @@ function PhaseRing({ isCompact, isPaused, item, step: { phase, remainingSec, rep
 function Counter({ index, labelKey, total }) {
   const { t } = useTranslation('exercises');
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const segments =
     total > MAX_SEGMENT_COUNT
       ? [(index + 1) / total]
@@ -85,7 +89,7 @@ function Counter({ index, labelKey, total }) {
   return (
     <Column flex={1} gap="xs" justify="space-between" style={styles.counter}>
       <Text color="textSecondary" maxFontSizeMultiplier={1.4} style={styles.counterText}>
-        <Text maxFontSizeMultiplier={1.4} variant="title2">
+        <Text maxFontSizeMultiplier={1.4} variant={isNarrow ? 'title3' : 'title2'}>
           {t(labelKey, { number: index + 1 })}
         </Text>
         {` ${t('guided.ofTotal', { total })}`}
@@ -106,7 +110,7 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
   },
-  counterText: { fontSize: TYPOGRAPHY.title3.fontSize, lineHeight: TYPOGRAPHY.title2.lineHeight },
+  counterText: { lineHeight: TYPOGRAPHY.title2.lineHeight },
   panel: { flexGrow: 1 },
   segment: { flex: 1 },
 }));

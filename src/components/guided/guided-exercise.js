@@ -55,7 +55,7 @@ function KeepAwake() {
   return null;
 }
 
-function GuidedButtons({ counter: { pauseCounting, startCounting, status, step }, onSkip }) {
+function GuidedButtons({ counter: { pauseCounting, skipRest, startCounting, status, step }, onSkip }) {
   const { t } = useTranslation('exercises');
   const styles = useStyles();
   const isNarrow = useIsNarrow();
@@ -78,7 +78,7 @@ function GuidedButtons({ counter: { pauseCounting, startCounting, status, step }
         style={styles.skipButton}
         title={t(isResting ? 'guided.skipRest' : 'guided.skip')}
         variant="tonal"
-        onPress={isResting ? startCounting : onSkip}
+        onPress={isResting ? skipRest : onSkip}
       />
     </Row>
   );
