@@ -53,7 +53,7 @@ function FailedMessage({ message }) {
       <MessageBubble message={message} variant="failed" />
       <StateLabel color="danger" icon="alert-circle" label={t('states.failed')} variant="chip" />
       {isRefusal(message.sendError) ? (
-        <Text align="right" color="danger" variant="metadata">
+        <Text align="right" color="danger" style={styles.refusal} variant="metadata">
           {getErrorMessage(message.sendError)}
         </Text>
       ) : null}
@@ -103,6 +103,7 @@ function StateLabel({ color = 'textSecondary', icon, label, variant = 'metadata'
 const styles = StyleSheet.create({
   indented: { paddingLeft: SPACING.xl },
   message: { alignItems: 'flex-end', flexShrink: 1, gap: SPACING.xxs },
+  refusal: { maxWidth: 256 },
   stateLabel: { maxWidth: '100%', paddingRight: SPACING.xxs },
   uploadBar: { width: 96 },
 });
