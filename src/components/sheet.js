@@ -1,5 +1,5 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,6 +17,8 @@ export function Sheet({ children, title, onDismiss }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef(null);
+  // When topInset changes, the library reads a shared value during render, which Reanimated forbids.
+  const [topInset] = useState(insets.top);
 
   useAndroidBack(onDismiss);
   useAnnouncement(title);
@@ -33,7 +35,7 @@ export function Sheet({ children, title, onDismiss }) {
       backdropComponent={Backdrop}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
-      topInset={insets.top}
+      topInset={topInset}
       onDismiss={onDismiss}
     >
       <BottomSheetScrollView>
