@@ -1,6 +1,13 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { answerEnrolment, choosePassword, collectTemporaryPassword, pressTexts } from '../support/admin-steps';
+import {
+  answerEnrolment,
+  choosePassword,
+  collectTemporaryPassword,
+  expectCall,
+  getCallInputs,
+  pressTexts,
+} from '../support/admin-steps';
 import { openApp } from '../support/open-app';
 import { renderApp } from '../support/render-app';
 import { buildPatient, buildUser, PATIENT_ID } from '../support/sample-study';
@@ -28,12 +35,6 @@ const WITHDRAWN_PATIENT = {
     providerUserIds: ['priya'],
   }),
 };
-
-const getCallInputs = (app, functionName) =>
-  app.services.firebase.callFunction.mock.calls.filter(([name]) => name === functionName).map(([, input]) => input);
-
-const expectCall = (app, functionName, input) =>
-  waitFor(() => expect(getCallInputs(app, functionName)).toEqual([input]));
 
 const getStoredText = (app) => Object.values(app.services.keyValueStorage.getValuesByKey()).join();
 
@@ -223,37 +224,6 @@ describe('participants', () => {
       'linkFamilyMember',
       expect.objectContaining({ displayName: 'Sam Ellison', patientId: PATIENT_ID }),
     );
-  });
-});
-
-describe('staff', () => {
-  test.each([
-    ['Give admin access', 'setAdmin', 'Make Priya an admin', { isAdmin: true }],
-    ['Deactivate', 'setProviderActive', 'Deactivate Priya', { isActive: false }],
-    ['Correct details', 'updateProvider', 'Save changes', { jobTitle: 'Physiotherapist' }],
-  ])('"%s" calls %s with the reason', async (actionText, functionName, submitLabel, expectedInput) => {
-    const app = await openAdmin(['Staff', 'Priya Nair', actionText]);
-
-    await app.enterText('Reason', 'New role');
-    await pressTexts(app, submitLabel);
-
-    await expectCall(
-      app,
-      functionName,
-      expect.objectContaining({ ...expectedInput, reason: 'New role', userId: 'priya' }),
-    );
-  });
-
-  test('a refused deactivation names the patients who would have no provider', async () => {
-    const app = await openAdmin(['Staff', 'Priya Nair', 'Deactivate']);
-
-    app.services.firebase.callFunction.mockRejectedValueOnce(
-      createError('functions/failed-precondition', { reason: 'admin.lastProvider', patientNames: 'Pauline Webb' }),
-    );
-    await app.enterText('Reason', 'Left the hospital');
-    await pressTexts(app, 'Deactivate Priya');
-
-    expect(await app.findByText(/First assign another one to: Pauline Webb/)).toBeOnTheScreen();
   });
 });
 

@@ -1,6 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { pressTexts } from '../support/admin-steps';
+import { expectCall, pressTexts } from '../support/admin-steps';
 import { openApp } from '../support/open-app';
 import { renderApp } from '../support/render-app';
 import { buildDiaryEntry, NOW, PATIENT_PATH, TODAY } from '../support/sample-study';
@@ -14,6 +14,37 @@ async function openAdmin(texts, documents) {
 
   return app;
 }
+
+describe('staff', () => {
+  test.each([
+    ['Give admin access', 'setAdmin', 'Make Priya an admin', { isAdmin: true }],
+    ['Deactivate', 'setProviderActive', 'Deactivate Priya', { isActive: false }],
+    ['Correct details', 'updateProvider', 'Save changes', { jobTitle: 'Physiotherapist' }],
+  ])('"%s" calls %s with the reason', async (actionText, functionName, submitLabel, expectedInput) => {
+    const app = await openAdmin(['Staff', 'Priya Nair', actionText]);
+
+    await app.enterText('Reason', 'New role');
+    await pressTexts(app, submitLabel);
+
+    await expectCall(
+      app,
+      functionName,
+      expect.objectContaining({ ...expectedInput, reason: 'New role', userId: 'priya' }),
+    );
+  });
+
+  test('a refused deactivation names the patients who would have no provider', async () => {
+    const app = await openAdmin(['Staff', 'Priya Nair', 'Deactivate']);
+
+    app.services.firebase.callFunction.mockRejectedValueOnce(
+      createError('functions/failed-precondition', { reason: 'admin.lastProvider', patientNames: 'Pauline Webb' }),
+    );
+    await app.enterText('Reason', 'Left the hospital');
+    await pressTexts(app, 'Deactivate Priya');
+
+    expect(await app.findByText(/First assign another one to: Pauline Webb/)).toBeOnTheScreen();
+  });
+});
 
 describe('study settings', () => {
   test('a study without them asks for them, and sends the answers', async () => {

@@ -1,8 +1,14 @@
-import { fireEvent } from '@testing-library/react-native';
+import { fireEvent, waitFor } from '@testing-library/react-native';
 
 const TEMPORARY_PASSWORD_PATTERN = /^\w{4}-\w{4}-\w{4}$/;
 
-/** Presses each text in turn. A query by text is several times faster than one by role. */
+export const getCallInputs = (app, functionName) =>
+  app.services.firebase.callFunction.mock.calls.filter(([name]) => name === functionName).map(([, input]) => input);
+
+export const expectCall = (app, functionName, input) =>
+  waitFor(() => expect(getCallInputs(app, functionName)).toEqual([input]));
+
+/** Presses each text in turn. */
 export async function pressTexts(app, ...texts) {
   for (const text of texts) {
     fireEvent.press(await app.findByText(text));
