@@ -84,7 +84,6 @@ describe('enrolment', () => {
     const app = await openAnsweredEnrolment();
 
     await app.pressControl('Enrol patient');
-
     await expectCall(app, 'enrolPatient', {
       displayName: 'Arthur Penhale',
       email: 'arthur@example.test',
