@@ -72,6 +72,17 @@ test('Skip opens the next exercise and records nothing', async () => {
   expect(app.services.firebase.getDocument(LOG_PATH)).toBeNull();
 });
 
+test('Skip rest starts the next set after a short countdown', async () => {
+  const app = await openSession([buildShortItem('Heel slides', { sets: 2 })]);
+
+  await app.pressControl('I’m ready');
+  await advanceSeconds(READY_SEC + REP_SEC);
+  await app.pressControl('Skip rest');
+  await advanceSeconds(READY_SEC);
+
+  expect(app.getByText('Move slowly')).toBeOnTheScreen();
+});
+
 test('the count pauses when the app leaves the foreground', async () => {
   const app = await openSession([buildShortItem('Heel slides')]);
 
