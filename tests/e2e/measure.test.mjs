@@ -6,13 +6,11 @@ import { openPhone } from './open-phone.mjs';
 test('a bend measured offline is on Home after a restart', async (testContext) => {
   const phone = await openPhone(testContext, { login: 'patient' });
 
-  // The preview shows its controls in a wide window.
-  await phone.page.setViewportSize({ width: 1280, height: 900 });
   await phone.setOnline(false);
   await phone.pressControl(/^Measure$/);
   await phone.pressControl('Set to zero');
   await phone.waitForText('Now bend your knee');
-  await phone.page.getByRole('slider', { name: 'Knee angle' }).fill('103');
+  await phone.page.evaluate(() => window.bendwell.services.motionSensor.setKneeAngle(103));
   await phone.waitForText('Saved on this phone');
   await phone.restartApp();
 
