@@ -2,6 +2,7 @@ import { rmSync } from 'node:fs';
 import path from 'node:path';
 
 import { openPreview } from '../browser/open-preview.mjs';
+import { findLayoutFaults } from './find-layout-faults.mjs';
 import { applyVariant } from './variants.mjs';
 
 /** Runs the scene's steps once and captures each variant. Returns its failed step and console output as text. */
@@ -19,6 +20,7 @@ export async function captureScene(scene, { browser, environment, outputDirector
     for (const variant of variants) {
       await applyVariant(preview, variant);
       await preview.page.screenshot({ path: getImagePath(variant.name) });
+      errors.push(...(await preview.page.evaluate(findLayoutFaults)).map((message) => `${variant.name}: ${message}`));
     }
   } catch (error) {
     errors.push(error.message, `See ${getImagePath('failed')}`);

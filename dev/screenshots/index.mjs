@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
 
 import { launchBrowser } from '../browser/launch-browser.mjs';
@@ -9,6 +10,7 @@ import { captureScene } from './capture-scene.mjs';
 import { loadScenes } from './load-scenes.mjs';
 import { selectVariants } from './variants.mjs';
 
+const MAX_WORKER_COUNT = 3;
 const OPTIONS = {
   dev: { default: false, type: 'boolean' },
   variants: { default: 'phone,small,dark,large-text', type: 'string' },
@@ -23,13 +25,17 @@ runCommand(async () => {
   const outputDirectory = resolveProjectPath('out/screenshots');
   let failureCount = 0;
 
-  for (const scene of scenes) {
-    const errors = await captureScene(scene, { browser, environment, outputDirectory, variants });
+  // The workers share one iterator, so each scene is captured once.
+  async function captureScenes(pendingScenes) {
+    for (const scene of pendingScenes) {
+      const errors = await captureScene(scene, { browser, environment, outputDirectory, variants });
 
-    console.log([`${errors.length === 0 ? 'ok    ' : 'FAILED'} ${scene.id}`, ...errors].join('\n  '));
-    failureCount += errors.length === 0 ? 0 : 1;
+      console.log([`${errors.length === 0 ? 'ok    ' : 'FAILED'} ${scene.id}`, ...errors].join('\n  '));
+      failureCount += errors.length === 0 ? 0 : 1;
+    }
   }
 
+  await Promise.all(Array(Math.min(availableParallelism(), MAX_WORKER_COUNT)).fill(scenes.values()).map(captureScenes));
   await browser.close();
   console.log(`Screenshots are in ${outputDirectory}`);
 
