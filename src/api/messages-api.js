@@ -1,3 +1,4 @@
+import { createDeltaFilters } from '@/api/delta-filters';
 import { writeUnlessCurrent } from '@/api/write-unless-current';
 
 export const MESSAGE_PAGE_SIZE = 50;
@@ -6,8 +7,10 @@ const getMessagesPath = (patientId) => `patients/${patientId}/messages`;
 
 const getCursorsPath = (patientId) => `patients/${patientId}/readCursors`;
 
-export const createNewestMessagesQuery = (patientId) => ({
+/** newestSentAt, when given, leaves out the messages that the phone has already stored. */
+export const createNewestMessagesQuery = (patientId, newestSentAt) => ({
   collection: getMessagesPath(patientId),
+  where: createDeltaFilters('sentAt', newestSentAt),
   orderBy: [
     ['sentAt', 'desc'],
     ['__name__', 'desc'],

@@ -1,9 +1,8 @@
 import { MINUTE_MS } from '@bendwell/domain/time';
 
+import { createDeltaFilters } from '@/api/delta-filters';
 import { AppError } from '@/errors/app-error';
 
-// A write can become visible after one with a later syncedAt, so each delta overlaps the previous one.
-const DELTA_OVERLAP_MS = 5 * MINUTE_MS;
 // A token's issue time is rounded to seconds and arrives late, so a smaller difference is not clock skew.
 const CLOCK_TOLERANCE_MS = MINUTE_MS;
 
@@ -11,7 +10,7 @@ const getCollectionPath = (patientId, collectionName) => `patients/${patientId}/
 
 export const createRecordsQuery = ({ patientId, collectionName, syncCursor }) => ({
   collection: getCollectionPath(patientId, collectionName),
-  where: syncCursor ? [['syncedAt', '>', syncCursor - DELTA_OVERLAP_MS]] : [],
+  where: createDeltaFilters('syncedAt', syncCursor),
 });
 
 /** Moves each instant that is ahead of serverTime back by the phone's skew, and to no later than serverTime. */

@@ -3,7 +3,7 @@ import { useCallback, useState } from 'react';
 import { AppState } from 'react-native';
 import { useSelector, useStore } from 'react-redux';
 
-import { selectThread } from '@/store/messages-slice';
+import { selectNewestSentAt } from '@/store/messages-slice';
 import { markThreadRead, selectHasLoadedCursors } from '@/store/read-cursors-slice';
 import { selectUnreadMessages } from '@/store/unread-messages';
 import { subscribeToForeground } from '@/utils/subscribe-to-foreground';
@@ -17,7 +17,7 @@ const HIDDEN_APP_STATES = ['background', 'inactive'];
 export function useReadCursor(patientId, isNewestShown) {
   const store = useStore();
   const hasLoadedCursors = useSelector(selectHasLoadedCursors);
-  const newestSentAt = useSelector((state) => selectThread(state, patientId).newestPage[0]?.sentAt ?? 0);
+  const newestSentAt = useSelector((state) => selectNewestSentAt(state, patientId));
   const [firstUnreadId, setFirstUnreadId] = useState(null);
 
   useFocusEffect(

@@ -13,6 +13,8 @@ const EMPTY_THREAD = { hasLoaded: false, newestPage: [], acknowledgedMessages: [
 export const isCompleteSince = (newestPage, instant) =>
   newestPage.length < MESSAGE_PAGE_SIZE || newestPage.at(-1).sentAt <= instant;
 
+const compareNewestFirst = (first, second) => second.sentAt - first.sentAt || (first.id < second.id ? 1 : -1);
+
 const omitDelivered = (messages, newestPage) =>
   messages.filter(
     ({ id, sentAt }) => isCompleteSince(newestPage, sentAt) && !newestPage.some((message) => message.id === id),
@@ -30,12 +32,12 @@ export const messagesSlice = createSlice({
   reducers: {
     newestPageReceived(state, { payload: { patientId, messages } }) {
       const thread = getThread(state, patientId);
-      const knownMessagesById = indexById(thread.newestPage);
+      // A message never changes, and keeping the stored object spares its row a render.
+      const messagesById = indexById([...messages, ...thread.newestPage]);
 
       thread.hasLoaded = true;
-      // A message never changes, and reusing its object spares its row a render.
-      thread.newestPage = messages.map((message) => knownMessagesById[message.id] ?? message);
-      thread.acknowledgedMessages = omitDelivered(thread.acknowledgedMessages, messages);
+      thread.newestPage = Object.values(messagesById).sort(compareNewestFirst).slice(0, MESSAGE_PAGE_SIZE);
+      thread.acknowledgedMessages = omitDelivered(thread.acknowledgedMessages, thread.newestPage);
     },
     threadCursorsReceived(state, { payload: { patientId, cursors } }) {
       getThread(state, patientId).lastReadAtByUserId = Object.fromEntries(
@@ -59,6 +61,7 @@ export const messagesSlice = createSlice({
     });
   },
   selectors: {
+    selectNewestSentAt: (state, patientId) => state.threadsByPatientId[patientId]?.newestPage[0]?.sentAt ?? 0,
     selectThread: (state, patientId) => state.threadsByPatientId[patientId] ?? EMPTY_THREAD,
     selectThreadsByPatientId: (state) => state.threadsByPatientId,
   },
@@ -67,7 +70,7 @@ export const messagesSlice = createSlice({
 const { newestPageReceived } = messagesSlice.actions;
 
 export const { threadCursorsReceived } = messagesSlice.actions;
-export const { selectThread, selectThreadsByPatientId } = messagesSlice.selectors;
+export const { selectNewestSentAt, selectThread, selectThreadsByPatientId } = messagesSlice.selectors;
 
 const selectQueuedItems = createSelector(
   [(state) => selectOwnOutboxItems(state), (state, patientId) => patientId],

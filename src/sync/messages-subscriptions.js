@@ -1,11 +1,11 @@
 import { createNewestMessagesQuery, createOwnCursorsQuery, createThreadCursorsQuery } from '@/api/messages-api';
-import { receiveNewestPage, threadCursorsReceived } from '@/store/messages-slice';
+import { receiveNewestPage, selectNewestSentAt, threadCursorsReceived } from '@/store/messages-slice';
 import { ownCursorsReceived } from '@/store/read-cursors-slice';
 
 export const createMessagesSubscription = (patientId) => ({
   key: `messages/${patientId}`,
   patientId,
-  getQuery: () => createNewestMessagesQuery(patientId),
+  getQuery: (state) => createNewestMessagesQuery(patientId, selectNewestSentAt(state, patientId)),
   createAction: (messages) => receiveNewestPage(patientId, messages),
 });
 
