@@ -5,13 +5,13 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { Button } from '@/components/button';
-import { CardSegment } from '@/components/card-segment';
+import { CardList } from '@/components/card-list';
 import { Column } from '@/components/layout';
 import { ListRow } from '@/components/list-row';
 import { LoadingPlaceholder } from '@/components/loading-placeholder';
 import { PlanSummary } from '@/components/plan/plan-summary';
 import { ReadOnlyNotice } from '@/components/read-only-notice';
-import { ScreenList, ScreenScrollView } from '@/components/screen';
+import { ScreenScrollView } from '@/components/screen';
 import { SectionHeading } from '@/components/section-heading';
 import { StatusPlaceholder } from '@/components/status-placeholder';
 import { ROUTES } from '@/navigation/routes';
@@ -69,17 +69,15 @@ export function PlanTab({ patient }) {
     </Column>
   );
 
-  const renderVersion = ({ index, item: plan }) => (
-    <CardSegment isFirst={index === 0} isLast={index === earlierPlans.length - 1}>
-      <ListRow
-        subtitle={`${t('exerciseCount', { count: plan.items.length })} · ${formatAuthorship(plan)}`}
-        title={t('version', { version: plan.version })}
-        onPress={() => navigation.navigate(ROUTES.planVersion, { patientId: patient.id, version: plan.version })}
-      />
-    </CardSegment>
+  const renderVersion = (plan) => (
+    <ListRow
+      subtitle={`${t('exerciseCount', { count: plan.items.length })} · ${formatAuthorship(plan)}`}
+      title={t('version', { version: plan.version })}
+      onPress={() => navigation.navigate(ROUTES.planVersion, { patientId: patient.id, version: plan.version })}
+    />
   );
 
-  return <ScreenList ListHeaderComponent={listHeader} data={earlierPlans} gap="none" renderItem={renderVersion} />;
+  return <CardList ListHeaderComponent={listHeader} data={earlierPlans} renderRow={renderVersion} />;
 }
 
 const styles = StyleSheet.create({

@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { CardSegment } from '@/components/card-segment';
+import { CardList } from '@/components/card-list';
 import { AddEntryButtons } from '@/components/diary/add-entry-buttons';
 import { DiaryEntryRow } from '@/components/diary/diary-entry-row';
 import { LoadingPlaceholder } from '@/components/loading-placeholder';
-import { Screen, ScreenList } from '@/components/screen';
+import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
 import { StatusPlaceholder } from '@/components/status-placeholder';
 import { useSubscriptions } from '@/hooks/use-subscriptions';
@@ -36,15 +36,9 @@ export function DiaryHistoryScreen({ navigation }) {
     <LoadingPlaceholder label={t('loading')} />
   );
 
-  const renderEntry = ({ index, item }) => (
-    <CardSegment isFirst={index === 0} isLast={index === entries.length - 1}>
-      <DiaryEntryRow entry={item} patientId={patientId} today={today} />
-    </CardSegment>
-  );
-
   return (
     <Screen header={<ScreenHeader isSyncing={isSyncing} title={t('history.title')} />} isScrollable={false}>
-      <ScreenList
+      <CardList
         ListEmptyComponent={emptyState}
         ListHeaderComponent={
           <AddEntryButtons
@@ -54,8 +48,7 @@ export function DiaryHistoryScreen({ navigation }) {
           />
         }
         data={entries}
-        gap="none"
-        renderItem={renderEntry}
+        renderRow={(entry) => <DiaryEntryRow entry={entry} patientId={patientId} today={today} />}
       />
     </Screen>
   );

@@ -1,20 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { Button } from '@/components/button';
-import { CardSegment } from '@/components/card-segment';
+import { CardList } from '@/components/card-list';
 import { Checkbox } from '@/components/checkbox';
 import { ExercisePicture } from '@/components/exercises/exercise-picture';
 import { LoadingPlaceholder } from '@/components/loading-placeholder';
-import { Screen, ScreenList } from '@/components/screen';
+import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
-import { SearchBox } from '@/components/search-box';
 import { StatusPlaceholder } from '@/components/status-placeholder';
 import { ROUTES } from '@/navigation/routes';
 import { selectExercises, selectHasLoadedExercises } from '@/store/exercises-slice';
-import { SPACING } from '@/theme';
 import { containsSearchWords } from '@/utils/contains-search-words';
 import { formatShortPrescription } from '@/utils/format-prescription';
 
@@ -28,21 +25,19 @@ export function ExercisePickerScreen({ navigation, route }) {
     (exercise) => !exercise.isArchived && containsSearchWords([exercise.name], searchText),
   );
 
-  function renderExercise({ index, item: exercise }) {
+  function renderExercise(exercise) {
     const isPlanned = route.params.plannedExerciseIds.includes(exercise.id);
     const otherIds = pickedExerciseIds.filter((exerciseId) => exerciseId !== exercise.id);
 
     return (
-      <CardSegment isFirst={index === 0} isLast={index === exercises.length - 1}>
-        <Checkbox
-          disabled={isPlanned}
-          isChecked={isPlanned || pickedExerciseIds.includes(exercise.id)}
-          label={exercise.name}
-          subtitle={isPlanned ? t('picker.alreadyPlanned') : formatShortPrescription(exercise.defaultPrescription)}
-          trailing={<ExercisePicture exerciseId={exercise.id} />}
-          onChange={(isChecked) => setPickedExerciseIds(isChecked ? [...otherIds, exercise.id] : otherIds)}
-        />
-      </CardSegment>
+      <Checkbox
+        disabled={isPlanned}
+        isChecked={isPlanned || pickedExerciseIds.includes(exercise.id)}
+        label={exercise.name}
+        subtitle={isPlanned ? t('picker.alreadyPlanned') : formatShortPrescription(exercise.defaultPrescription)}
+        trailing={<ExercisePicture exerciseId={exercise.id} />}
+        onChange={(isChecked) => setPickedExerciseIds(isChecked ? [...otherIds, exercise.id] : otherIds)}
+      />
     );
   }
 
@@ -62,24 +57,12 @@ export function ExercisePickerScreen({ navigation, route }) {
 
   return (
     <Screen footer={footer} header={<ScreenHeader title={t('picker.title')} />} isScrollable={false}>
-      <ScreenList
+      <CardList
         ListEmptyComponent={emptyState}
-        ListHeaderComponent={
-          <SearchBox
-            label={t('picker.searchLabel')}
-            style={styles.search}
-            value={searchText}
-            onChangeText={setSearchText}
-          />
-        }
         data={exercises}
-        gap="none"
-        renderItem={renderExercise}
+        renderRow={renderExercise}
+        searchProps={{ label: t('picker.searchLabel'), value: searchText, onChangeText: setSearchText }}
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { marginBottom: SPACING.sm },
-});
