@@ -1,6 +1,7 @@
 import { connectionSlice } from '@/store/connection-slice';
 import { consultationsSlice } from '@/store/consultations-slice';
 import { diaryRecords } from '@/store/diary-slice';
+import { doneMarkSlice } from '@/store/done-mark-slice';
 import { downloadProgressSlice, downloadsSlice } from '@/store/downloads-slice';
 import { draftsSlice } from '@/store/drafts-slice';
 import { exerciseLogRecords } from '@/store/exercise-logs-slice';
@@ -24,6 +25,7 @@ import { uploadsSlice } from '@/store/uploads-slice';
 export const ACCOUNT_SLICES = [
   consultationsSlice,
   diaryRecords.slice,
+  doneMarkSlice,
   downloadsSlice,
   exerciseLogRecords.slice,
   exercisesSlice,
