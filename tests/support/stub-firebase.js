@@ -1,3 +1,4 @@
+import { requireIndex } from './require-index';
 const OPERATORS = {
   '!=': (value, operand) => value !== operand,
   '<': (value, operand) => value < operand,
@@ -32,7 +33,7 @@ function compareSortKeys(orderBy, firstKey, secondKey) {
 }
 
 function runQuery(documentsByPath, query) {
-  const { limit, orderBy = [], startAfter, where = [] } = query;
+  const { limit, orderBy = [], startAfter, where = [] } = requireIndex(query);
   const getSortKey = (document) => orderBy.map(([field]) => getField(document, field));
 
   return [...documentsByPath]
