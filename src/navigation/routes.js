@@ -50,6 +50,7 @@ export const ROUTES = {
   participant: 'Participant',
   enrolPatient: 'EnrolPatient',
   editPatient: 'EditPatient',
+  editFamilyMember: 'EditFamilyMember',
   assignProviders: 'AssignProviders',
   linkFamilyMember: 'LinkFamilyMember',
   staff: 'Staff',
