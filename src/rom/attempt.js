@@ -1,12 +1,13 @@
 import { isAngleInRange } from '@bendwell/domain/rom';
 
-import { getKneeAngle } from '@/rom/angles';
+import { getKneeAngle, sumVectors } from '@/rom/angles';
 import { HOLD_RULES } from '@/rom/hold-rules';
-import { analyzeWindow, appendSample } from '@/rom/sample-window';
+import { analyzeWindow, appendSample, areBinsDrifting, BIN_DURATION_MS } from '@/rom/sample-window';
 
 export const COUNTDOWN_MS = 5000;
 export const ZERO_DURATION_MS = 1000;
 
+const ZERO_BIN_COUNT = ZERO_DURATION_MS / BIN_DURATION_MS;
 const ATTEMPT_TIMEOUT_MS = 60_000;
 // The phone vibrates once it is zeroed, so no window takes samples for this long.
 const VIBRATION_BLANKING_MS = 500;
@@ -42,14 +43,21 @@ function advanceClock(attempt, timestampMs) {
   return { ...attempt, elapsedMs, isFinished: elapsedMs >= ATTEMPT_TIMEOUT_MS, lastTimestampMs: timestampMs };
 }
 
-function trackZeroPose(attempt, { stableGravity, stableMs }) {
+function trackZeroPose(attempt, { stableBins, stableMs }) {
+  const zeroBins = stableBins.slice(0, ZERO_BIN_COUNT);
+
   if (stableMs < ZERO_DURATION_MS) {
     return { ...attempt, holdMs: stableMs };
   }
 
+  // The phone is still being placed.
+  if (areBinsDrifting(zeroBins)) {
+    return attempt;
+  }
+
   const blankingEndMs = attempt.elapsedMs + VIBRATION_BLANKING_MS;
 
-  return { ...attempt, blankingEndMs, holdMs: 0, samples: [], zeroGravity: stableGravity };
+  return { ...attempt, blankingEndMs, holdMs: 0, samples: [], zeroGravity: sumVectors(zeroBins) };
 }
 
 function trackHold(previousAttempt, analysis) {

@@ -3,9 +3,10 @@ import { getAngleBetween, sumVectors } from '@/rom/angles';
 // A window is a list of consecutive samples { timestampMs, x, y, z }, oldest first.
 
 export const HOLD_DURATION_MS = 2000;
+export const BIN_DURATION_MS = 250;
 
-const BIN_DURATION_MS = 250;
 const STABILITY_TOLERANCE_DEG = 3;
+const MAX_DRIFT_DEG_PER_SEC = 3;
 
 /** Returns the window that ends with `sample`. It restarts after a gap longer than a bin or a step back in time. */
 export function appendSample(samples, sample) {
@@ -39,7 +40,18 @@ function areBinsStable(bins) {
 }
 
 /**
- * Returns the newest bin as currentGravity, and the duration and mean of the longest stable run that ends with it.
+ * True when the halves of `bins`, an even number of them, show a rotation of more than MAX_DRIFT_DEG_PER_SEC.
+ * Four bins pass as stable at up to 8° a second, because the outer two are only 375 ms from the middle.
+ */
+export function areBinsDrifting(bins) {
+  const halfCount = bins.length / 2;
+  const rotationDeg = getAngleBetween(sumVectors(bins.slice(0, halfCount)), sumVectors(bins.slice(halfCount)));
+
+  return rotationDeg / ((halfCount * BIN_DURATION_MS) / 1000) > MAX_DRIFT_DEG_PER_SEC;
+}
+
+/**
+ * Returns the newest bin as currentGravity, and the bins, duration and mean of the longest stable run that ends with it.
  * Returns null until the window spans one bin.
  */
 export function analyzeWindow(samples) {
@@ -50,6 +62,11 @@ export function analyzeWindow(samples) {
   }
 
   return bins.length > 0
-    ? { currentGravity: bins[0], stableGravity: sumVectors(bins), stableMs: bins.length * BIN_DURATION_MS }
+    ? {
+        currentGravity: bins[0],
+        stableBins: bins,
+        stableGravity: sumVectors(bins),
+        stableMs: bins.length * BIN_DURATION_MS,
+      }
     : null;
 }

@@ -12,7 +12,10 @@ const getWrittenReadings = (app) =>
     .filter(([path]) => path.includes('/romReadings/'))
     .map(([, fields]) => fields);
 
-afterEach(() => setAppState('active'));
+afterEach(() => {
+  jest.useRealTimers();
+  setAppState('active');
+});
 
 test('speaks every step from the countdown to the saved angle', async () => {
   const app = await openApp('patient', buildPlan({ flexionGoalDeg: 110 }));
@@ -118,6 +121,7 @@ test('a hand resting on a button does not count as a tap', async () => {
 
   await zeroPhone(app);
   await app.pressControl('Start again');
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
   await userEvent.longPress(app.getByLabelText('Start again'), { duration: 1100 });
 
   expect(app.getByText('Now bend your knee')).toBeOnTheScreen();

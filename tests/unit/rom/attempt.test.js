@@ -30,6 +30,12 @@ describe('zero', () => {
     expect(Math.abs(angleDeg - 90)).toBeLessThanOrEqual(1);
   });
 
+  test.each([4, 6, 8])('waits while the phone is still being placed at %i° a second', (speedDegPerSec) => {
+    const { angleDeg } = measureFlexion({ 0: 4 * speedDegPerSec, 4: 0, 6: 0, 7: 90, 10: 90 });
+
+    expect(Math.abs(angleDeg - 90)).toBeLessThanOrEqual(1);
+  });
+
   test('ignores the vibration that follows it', () => {
     expect(measureExtension({ 0: 0, 1.05: 0, 1.1: 15, 1.4: 15, 1.45: 0, 6: 0 })).toEqual(NO_READING);
   });
