@@ -14,6 +14,8 @@ export const { selectRecords: selectExerciseLogs, selectRecordsById: selectExerc
 export const selectExerciseLog = (state, patientId, date) =>
   selectExerciseLogsByDate(state, patientId)[date] ?? EMPTY_EXERCISE_LOG;
 
+export const selectOwnExerciseLog = (state, date) => selectExerciseLog(state, selectUser(state)?.patientId, date);
+
 /** Queues updateLog(currentLog) as the signed-in patient's log for `date`. */
 export const queueExerciseLog = (date, updateLog) => (dispatch, getState) => {
   const previousRecord = selectExerciseLogsByDate(getState(), selectUser(getState()).patientId)[date];

@@ -1,9 +1,8 @@
 import { getSetsDone, setSetsDone } from '@bendwell/domain/exercise-logs';
 import { createSlice } from '@reduxjs/toolkit';
 
-import { saveExerciseLog, selectExerciseLog } from '@/store/exercise-logs-slice';
+import { saveExerciseLog, selectOwnExerciseLog } from '@/store/exercise-logs-slice';
 import { selectCanRecord } from '@/store/patients-slice';
-import { selectUser } from '@/store/session-slice';
 import { getLocalDate } from '@/utils/local-dates';
 
 export const guidedSessionSlice = createSlice({
@@ -39,7 +38,7 @@ export const recordCompletedRep =
     const date = getLocalDate(clock.getTime());
     const addSet = (log) => setSetsDone(log, item, getSetsDone(log, item) + 1);
     const pendingSave = nextStep.repIndex === 0 ? dispatch(saveExerciseLog(date, addSet)) : null;
-    const log = selectExerciseLog(getState(), selectUser(getState()).patientId, date);
+    const log = selectOwnExerciseLog(getState(), date);
     const checkpoint = { date, itemId: item.id, repIndex: nextStep.repIndex, setsDone: getSetsDone(log, item) };
 
     dispatch(checkpointChanged(nextStep.phase === 'finished' ? null : checkpoint));

@@ -7,6 +7,7 @@ import {
   buildPatient,
   buildPlan,
   buildPlanItem,
+  NOW,
   PATIENT_PATH,
   TODAY,
   toInstant,
@@ -39,6 +40,37 @@ describe('Exercises tab', () => {
     await app.findByLabelText('Start: Quad sets');
 
     expect(app.getAllByLabelText(/, 3 sets of 10, /).at(-1)).toHaveAccessibleName(/^Heel slides.*Done$/);
+  });
+
+  test('a double press of Mark as done does not mark the exercise that moves up', async () => {
+    const app = await openExercises();
+
+    jest.spyOn(app.services.clock, 'getTime').mockReturnValue(NOW);
+    await app.pressControl('Mark as done: Heel slides');
+    await app.pressControl('Mark as done: Quad sets');
+
+    expect(await app.findByLabelText('Start: Quad sets')).toBeOnTheScreen();
+  });
+
+  test('Undo after Mark as done restores the earlier sets', async () => {
+    const app = await openExercises(buildExerciseLog(TODAY, { setsDoneByItemId: { 'heel-slides': 2 } }));
+
+    await app.pressControl('Mark as done: Heel slides');
+    await app.findByText('Heel slides marked as done');
+    await app.pressControl('Undo');
+
+    expect(await app.findByText('2 of 6 sets')).toBeOnTheScreen();
+  });
+
+  test('Undo asks before it clears counted sets', async () => {
+    const log = buildExerciseLog(TODAY, { doneItemIds: ['heel-slides'], setsDoneByItemId: { 'heel-slides': 6 } });
+    const app = await openExercises(log);
+
+    await app.pressControl('Undo');
+    await app.findByText(/removes the 6 sets of Heel slides/);
+    await app.pressControl('Clear sets');
+
+    expect(await app.findByLabelText('Mark as done: Heel slides')).toBeOnTheScreen();
   });
 
   test('a finished day has a confirmation and no Start button', async () => {

@@ -38,7 +38,7 @@ function EditableDay({ dayPlan: { doneCount, items, log, nextItem }, today }) {
   const doneItems = items.filter((item) => isItemDone(log, item));
 
   const getCardProps = (item) => ({
-    action: <MarkDoneButton date={today} isDone={isItemDone(log, item)} item={item} />,
+    action: <MarkDoneButton date={today} item={item} log={log} />,
     item,
     status: describeItemStatus(log, item),
     onOpen: () => navigation.navigate(ROUTES.exerciseDetail, { itemId: item.id }),

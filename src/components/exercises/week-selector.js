@@ -1,26 +1,42 @@
 import { addDays, DATE_FORMAT } from '@bendwell/domain/time';
 import moment from 'moment';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 
 import { Icon } from '@/components/icon';
-import { Row } from '@/components/layout';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { useDayPlan } from '@/hooks/use-day-plan';
-import { useIsNarrow } from '@/hooks/use-is-narrow';
-import { makeStyles, RADII, SPACING } from '@/theme';
+import { makeStyles, MIN_TARGET_SIZE, RADII, SPACING } from '@/theme';
 import { formatDate } from '@/utils/format-dates';
 
 const ICONS_BY_PROGRESS = { all: 'check-circle', none: 'circle-outline', some: 'circle-slice-3' };
+const MIDWEEK_INDEX = 3;
 
+/** Seven full-size targets are wider than the smallest phones, where the row scrolls to today's end of the week. */
 export function WeekSelector({ patientId, selectedDate, today, onSelect }) {
   const styles = useStyles();
-  const isNarrow = useIsNarrow();
+  const scrollViewRef = useRef(null);
   const monday = moment(today).startOf('isoWeek').format(DATE_FORMAT);
   const dates = Array.from({ length: 7 }, (_, index) => addDays(monday, index));
 
+  function revealToday() {
+    if (dates.indexOf(today) > MIDWEEK_INDEX) {
+      scrollViewRef.current?.scrollToEnd({ animated: false });
+    }
+  }
+
   return (
-    <Row align="stretch" role="tablist" style={[styles.week, isNarrow && styles.narrowWeek]}>
+    <ScrollView
+      ref={scrollViewRef}
+      alwaysBounceHorizontal={false}
+      contentContainerStyle={styles.week}
+      horizontal
+      role="tablist"
+      showsHorizontalScrollIndicator={false}
+      onContentSizeChange={revealToday}
+    >
       {dates.map((date) => (
         <DayCell
           key={date}
@@ -31,7 +47,7 @@ export function WeekSelector({ patientId, selectedDate, today, onSelect }) {
           onPress={() => onSelect(date)}
         />
       ))}
-    </Row>
+    </ScrollView>
   );
 }
 
@@ -72,12 +88,12 @@ const useStyles = makeStyles(({ colors }) => ({
   cell: {
     alignItems: 'center',
     borderRadius: RADII.button,
-    flex: 1,
+    flexGrow: 1,
     gap: 1,
     justifyContent: 'center',
     minHeight: 76,
+    width: MIN_TARGET_SIZE,
   },
-  narrowWeek: { paddingHorizontal: SPACING.xxs },
   selectedCell: { backgroundColor: colors.onHeader },
-  week: { paddingBottom: SPACING.sm, paddingHorizontal: SPACING.sm },
+  week: { flexGrow: 1, paddingBottom: SPACING.sm, paddingHorizontal: SPACING.sm },
 }));

@@ -1,4 +1,3 @@
-import { isItemDone } from '@bendwell/domain/exercise-logs';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -72,7 +71,7 @@ export function ExerciseDetailScreen({ navigation, route }) {
             <Card>
               <Row gap="md" justify="space-between" wrap>
                 <StatusChip {...describeItemStatus(log, item, 'toDo')} />
-                <MarkDoneButton date={today} isDone={isItemDone(log, item)} item={item} />
+                <MarkDoneButton date={today} item={item} log={log} />
               </Row>
             </Card>
           ) : null}
