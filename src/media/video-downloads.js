@@ -11,6 +11,7 @@ import {
   downloadsRequested,
   selectDownloadRequestsByKey,
   selectDownloadSizesByKey,
+  selectPlanExercises,
   selectRunningDownloadKey,
 } from '@/store/downloads-slice';
 import { selectExercisesById, selectHasLoadedExercises } from '@/store/exercises-slice';
@@ -41,16 +42,18 @@ async function downloadVideo({ services, store }, key, signal) {
   }
 }
 
+// A video of the plan was downloaded to work offline, so its replacement is queued. Any other is only deleted.
 function replaceOutdatedVideos(store) {
   const state = store.getState();
   const keys = Object.keys({ ...selectDownloadSizesByKey(state), ...selectDownloadRequestsByKey(state) });
 
   for (const key of selectHasLoadedExercises(state) ? keys : []) {
-    const currentKey = selectExercisesById(state)[parseMediaKey(key)?.exerciseId]?.videoKey;
+    const exerciseId = parseMediaKey(key)?.exerciseId;
+    const replacementKey = selectPlanExercises(state).find(({ id }) => id === exerciseId)?.videoKey;
 
-    if (currentKey !== key) {
+    if (selectExercisesById(state)[exerciseId]?.videoKey !== key) {
       store.dispatch(downloadRemoved(key));
-      store.dispatch(downloadsRequested(currentKey ? [currentKey] : []));
+      store.dispatch(downloadsRequested(replacementKey ? [replacementKey] : []));
     }
   }
 }

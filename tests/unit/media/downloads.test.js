@@ -182,6 +182,13 @@ describe('video downloads', () => {
     expect(await listFileNames()).toEqual(['downloads/exercises/heel-slides/second.mp4']);
   });
 
+  test('the replacement of a video that has left the plan is not downloaded', async () => {
+    await dispatchAction(downloadsRequested([OTHER_VIDEO_KEY]));
+    await dispatchAction(exercisesReceived([{ id: 'quad-sets', videoKey: 'exercises/quad-sets/second.mp4' }]));
+
+    expect(await listFileNames()).toEqual([]);
+  });
+
   test('a video that an admin removes is deleted', async () => {
     await requestVideo();
     await receiveHeelSlides({ videoKey: null });
