@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { reportError } from '@/errors/report-error';
 import { useDiscardPrompt } from '@/forms/use-discard-prompt';
@@ -13,8 +14,9 @@ import { createId } from '@/utils/create-id';
  * The form of an exercise or a resource. Submitting uploads the picked files, then saves and closes the editor.
  * itemType is { scope, idName, fileFields, schema, emptyValues, saveItem }. storedItem is null for a new item.
  */
-export function useLibraryForm(itemType, storedItem, savedMessage) {
+export function useLibraryForm(itemType, storedItem) {
   const { emptyValues, fileFields, idName, saveItem, schema, scope } = itemType;
+  const { t } = useTranslation('library');
   const navigation = useNavigation();
   const services = useServices();
   const showToast = useToast();
@@ -22,6 +24,7 @@ export function useLibraryForm(itemType, storedItem, savedMessage) {
   const [pendingFiles] = useState(() => createPendingFiles(services.mediaStore, { scope, [idName]: id }));
   const [baseUpdatedAt, setBaseUpdatedAt] = useState(storedItem?.updatedAt ?? null);
   const [upload, setUpload] = useState(null);
+  const texts = t(`${scope}.${storedItem ? 'edit' : 'create'}`, { returnObjects: true });
 
   const validatedForm = useValidatedForm({
     defaultValues: storedItem ?? emptyValues,
@@ -41,13 +44,12 @@ export function useLibraryForm(itemType, storedItem, savedMessage) {
   );
 
   async function submitValues(values) {
+    const fileKeys = fileFields.map((fieldName) => values[fieldName]);
+
     try {
-      await pendingFiles.uploadFiles(
-        fileFields.map((fieldName) => values[fieldName]),
-        setUpload,
-      );
+      await pendingFiles.uploadFiles(fileKeys, setUpload);
       setUpload(null);
-      await saveItem(services.firebase, { ...values, baseUpdatedAt, id });
+      await pendingFiles.trackSave(fileKeys, saveItem(services.firebase, { ...values, baseUpdatedAt, id }));
     } catch (error) {
       // Once the admin has been told of a colleague's edit, the next save replaces it.
       if (error.details?.reason === 'library.editConflict') {
@@ -58,12 +60,12 @@ export function useLibraryForm(itemType, storedItem, savedMessage) {
     }
 
     disableDiscardPrompt();
-    showToast(savedMessage);
+    showToast(texts.saved);
 
     if (navigation.isFocused()) {
       navigation.goBack();
     }
   }
 
-  return { ...validatedForm, pendingFiles, upload };
+  return { ...validatedForm, pendingFiles, texts, upload };
 }

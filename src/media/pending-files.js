@@ -1,13 +1,15 @@
 import { createMediaKey, getFileRefusal } from '@bendwell/domain/media';
 
 import { AppError } from '@/errors/app-error';
+import { isRefusal } from '@/errors/error-codes';
 import { createId } from '@/utils/create-id';
 
 /** Tracks the files picked in one editor until they are saved. keyFields is the scope and owner id of their keys. */
 export function createPendingFiles(mediaStore, keyFields) {
   const filesByKey = new Map();
   const uploadedKeys = new Set();
-  const submittedKeys = new Set();
+  // The keys that the stored item has, or may have because the response to a save was lost.
+  let retainedKeys = [];
   let controller = new AbortController();
 
   return {
@@ -32,9 +34,9 @@ export function createPendingFiles(mediaStore, keyFields) {
     async uploadFiles(keys, onProgress) {
       controller = new AbortController();
 
-      for (const key of keys.filter(
-        (candidateKey) => filesByKey.has(candidateKey) && !uploadedKeys.has(candidateKey),
-      )) {
+      const pendingKeys = keys.filter((key) => filesByKey.has(key) && !uploadedKeys.has(key));
+
+      for (const key of pendingKeys) {
         onProgress({ key, progress: 0 });
         await mediaStore.put(filesByKey.get(key), key, {
           signal: controller.signal,
@@ -42,14 +44,29 @@ export function createPendingFiles(mediaStore, keyFields) {
         });
         uploadedKeys.add(key);
       }
+    },
 
-      keys.forEach((key) => submittedKeys.add(key));
+    /** Awaits saveRequest, the promise of a save that names `keys`. */
+    async trackSave(keys, saveRequest) {
+      const previousKeys = retainedKeys;
+
+      retainedKeys = [...previousKeys, ...keys];
+
+      try {
+        await saveRequest;
+        retainedKeys = keys;
+      } catch (error) {
+        if (isRefusal(error)) {
+          retainedKeys = previousKeys;
+        }
+
+        throw error;
+      }
     },
 
     cancelUpload: () => controller.abort(),
 
-    /** Keeps each file that a save request named, because a save whose response was lost may have succeeded. */
     removeUnusedFiles: () =>
-      Promise.all([...uploadedKeys].filter((key) => !submittedKeys.has(key)).map((key) => mediaStore.remove(key))),
+      Promise.all([...uploadedKeys].filter((key) => !retainedKeys.includes(key)).map((key) => mediaStore.remove(key))),
   };
 }

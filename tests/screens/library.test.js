@@ -1,12 +1,19 @@
 import { openApp } from '../support/open-app';
 import { buildResource } from '../support/sample-resources';
-import { NOW } from '../support/sample-study';
+import { buildExercise, NOW } from '../support/sample-study';
 import { createError } from '../support/stub-firebase';
 
-async function openExercise(role) {
-  const app = await openApp(role);
+async function openLibrary(role, documents) {
+  const app = await openApp(role, documents);
 
   await app.pressControl('Library', 'tab');
+
+  return app;
+}
+
+async function openExercise(role) {
+  const app = await openLibrary(role);
+
   await app.pressControl('Heel slides');
 
   return app;
@@ -27,9 +34,8 @@ async function saveNewVideo(app) {
 }
 
 async function openResource() {
-  const app = await openApp('admin', buildResource('Using stairs'));
+  const app = await openLibrary('admin', buildResource('Using stairs'));
 
-  await app.pressControl('Library', 'tab');
   await app.pressControl('Resources', 'tab');
   await app.pressControl('Using stairs');
 
@@ -38,6 +44,34 @@ async function openResource() {
 
 const expectRequest = (app, name, input) =>
   expect(app.services.firebase.callFunction).toHaveBeenCalledWith(name, expect.objectContaining(input));
+
+test('an empty section says what will appear there', async () => {
+  const app = await openLibrary('provider');
+
+  await app.pressControl('Resources', 'tab');
+
+  expect(await app.findByText('No resources yet')).toBeOnTheScreen();
+});
+
+test('a search without a match says so', async () => {
+  const app = await openLibrary('provider');
+
+  await app.enterText('Search the exercise library', 'lunges');
+
+  expect(await app.findByText('Nothing matches')).toBeOnTheScreen();
+});
+
+test('an admin restores an exercise from under the Archived heading', async () => {
+  const app = await openLibrary('admin', buildExercise('Heel slides', { isArchived: true }));
+
+  await app.findByText('Archived');
+  await app.pressControl('Heel slides');
+  await app.pressControl('Restore');
+  await app.pressControl('Yes, restore');
+  await app.findByText('Exercise restored');
+
+  expectRequest(app, 'setExerciseArchived', { id: 'heel-slides', isArchived: false });
+});
 
 test('an exercise is read-only for a provider who is not an admin', async () => {
   const app = await openExercise('provider');

@@ -14,18 +14,18 @@ import { FieldError } from '@/forms/form-field';
 import { useAnnouncement } from '@/hooks/use-announcement';
 
 /** The frame of the exercise and resource editors. libraryForm comes from useLibraryForm. */
-export function EditorScreen({ children, libraryForm, submitTitle, title }) {
-  const { isSubmitting, pendingFiles, upload } = libraryForm;
+export function EditorScreen({ children, libraryForm }) {
+  const { isSubmitting, pendingFiles, texts, upload } = libraryForm;
 
   const footer =
     isSubmitting && upload ? (
       <UploadProgress upload={upload} onCancel={pendingFiles.cancelUpload} />
     ) : (
-      <SubmitControls libraryForm={libraryForm} title={submitTitle} />
+      <SubmitControls libraryForm={libraryForm} />
     );
 
   return (
-    <Screen footer={footer} header={<ScreenHeader leading="close" title={title} />}>
+    <Screen footer={footer} header={<ScreenHeader leading="close" title={texts.title} />}>
       <Column gap="md" style={isSubmitting ? styles.disabled : null}>
         {children}
       </Column>
@@ -54,7 +54,7 @@ function UploadProgress({ upload: { key, progress }, onCancel }) {
   );
 }
 
-function SubmitControls({ libraryForm: { form, isSubmitting, submit, submitError, upload }, title }) {
+function SubmitControls({ libraryForm: { form, isSubmitting, submit, submitError, texts, upload } }) {
   const { t } = useTranslation('library');
   const error = submitError?.code === 'cancelled' ? null : submitError;
   const hasFieldErrors = Object.keys(form.formState.errors).length > 0;
@@ -72,7 +72,7 @@ function SubmitControls({ libraryForm: { form, isSubmitting, submit, submitError
         error={error}
         title={t(upload ? `upload.failed.${parseMediaKey(upload.key).kind}` : 'editor.notSaved')}
       />
-      <Button isBusy={isSubmitting} title={error ? retryTitle : title} onPress={handlePress} />
+      <Button isBusy={isSubmitting} title={error ? retryTitle : texts.submit} onPress={handlePress} />
     </Column>
   );
 }

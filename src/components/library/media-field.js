@@ -50,6 +50,20 @@ export function MediaField({ hint, kinds, label, libraryForm: { control, form, p
   );
 }
 
+export function PosterField({ libraryForm }) {
+  const { t } = useTranslation('library');
+
+  return (
+    <MediaField
+      hint={t('fields.posterHint')}
+      kinds={['photo']}
+      label={t('fields.poster')}
+      libraryForm={libraryForm}
+      name="posterKey"
+    />
+  );
+}
+
 function MediaPreview({ localUri, mediaKey }) {
   if (isVideoKey(mediaKey)) {
     return <VideoPlayer mediaKey={mediaKey} shouldAutoplay={false} style={styles.video} uri={localUri} />;

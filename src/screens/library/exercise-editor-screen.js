@@ -7,7 +7,7 @@ import { useSelector } from 'react-redux';
 import { saveExercise } from '@/api/library-api';
 import { Card, CardHeading } from '@/components/card';
 import { EditorScreen } from '@/components/library/editor-screen';
-import { MediaField } from '@/components/library/media-field';
+import { MediaField, PosterField } from '@/components/library/media-field';
 import { Notice } from '@/components/notice';
 import { PrescriptionSteppers } from '@/components/plan/prescription-steppers';
 import { FormInput } from '@/forms/form-input';
@@ -34,15 +34,11 @@ const EXERCISE_TYPE = {
 export function ExerciseEditorScreen({ route }) {
   const { t } = useTranslation('library');
   const exercise = useSelector((state) => selectExercise(state, route.params?.exerciseId));
-  const libraryForm = useLibraryForm(EXERCISE_TYPE, exercise, t(exercise ? 'editor.saved' : 'exercises.created'));
+  const libraryForm = useLibraryForm(EXERCISE_TYPE, exercise);
   const { control } = libraryForm;
 
   return (
-    <EditorScreen
-      libraryForm={libraryForm}
-      submitTitle={t(exercise ? 'editor.save' : 'exercises.create')}
-      title={t(exercise ? 'exercises.editTitle' : 'exercises.newTitle')}
-    >
+    <EditorScreen libraryForm={libraryForm}>
       <FormInput control={control} label={t('fields.name')} name="name" />
       <FormInput
         control={control}
@@ -63,13 +59,7 @@ export function ExerciseEditorScreen({ route }) {
         libraryForm={libraryForm}
         name="videoKey"
       />
-      <MediaField
-        hint={t('fields.posterHint')}
-        kinds={['photo']}
-        label={t('fields.poster')}
-        libraryForm={libraryForm}
-        name="posterKey"
-      />
+      <PosterField libraryForm={libraryForm} />
       {exercise ? <Notice message={t('exercises.editNotice')} tone="primary" /> : null}
     </EditorScreen>
   );

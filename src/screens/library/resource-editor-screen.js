@@ -8,7 +8,7 @@ import { useSelector } from 'react-redux';
 import { saveResource } from '@/api/library-api';
 import { BodyField } from '@/components/library/body-field';
 import { EditorScreen } from '@/components/library/editor-screen';
-import { MediaField } from '@/components/library/media-field';
+import { MediaField, PosterField } from '@/components/library/media-field';
 import { TopicField } from '@/components/library/topic-field';
 import { FormChoiceGroup } from '@/forms/form-choice-group';
 import { FormInput } from '@/forms/form-input';
@@ -37,20 +37,12 @@ const RESOURCE_TYPE = {
 export function ResourceEditorScreen({ route }) {
   const { t } = useTranslation('library');
   const resource = useSelector((state) => selectResource(state, route.params?.resourceId));
-  const libraryForm = useLibraryForm(
-    RESOURCE_TYPE,
-    resource,
-    t(resource ? 'editor.saved' : 'statusChanges.publish.done'),
-  );
+  const libraryForm = useLibraryForm(RESOURCE_TYPE, resource);
   const { control, form } = libraryForm;
   const hasVideo = isVideoKey(useWatch({ control, name: 'mediaKey' }));
 
   return (
-    <EditorScreen
-      libraryForm={libraryForm}
-      submitTitle={t(resource ? 'editor.save' : 'statusChanges.publish.label')}
-      title={t(resource ? 'resources.editTitle' : 'resources.newTitle')}
-    >
+    <EditorScreen libraryForm={libraryForm}>
       <FormInput control={control} label={t('fields.title')} name="title" />
       <TopicField form={form} />
       <FormChoiceGroup
@@ -73,15 +65,7 @@ export function ResourceEditorScreen({ route }) {
         libraryForm={libraryForm}
         name="mediaKey"
       />
-      {hasVideo ? (
-        <MediaField
-          hint={t('fields.posterHint')}
-          kinds={['photo']}
-          label={t('fields.poster')}
-          libraryForm={libraryForm}
-          name="posterKey"
-        />
-      ) : null}
+      {hasVideo ? <PosterField libraryForm={libraryForm} /> : null}
     </EditorScreen>
   );
 }

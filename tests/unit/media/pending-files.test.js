@@ -1,5 +1,7 @@
 import { createPendingFiles } from '@/media/pending-files';
 
+import { createError } from '../../support/stub-firebase';
+
 const VIDEO = { uri: 'file:///video.mp4', contentType: 'video/mp4', size: 1000 };
 const PHOTO = { uri: 'file:///photo.jpg', contentType: 'image/jpeg', size: 100 };
 
@@ -12,6 +14,11 @@ const uploadFiles = () => pendingFiles.uploadFiles(keys, jest.fn());
 async function failSecondUpload() {
   mediaStore.put.mockResolvedValueOnce().mockRejectedValueOnce(new Error('Upload failed'));
   await expect(uploadFiles()).rejects.toThrow('Upload failed');
+}
+
+async function failSave(code) {
+  await uploadFiles();
+  await expect(pendingFiles.trackSave(keys, Promise.reject(createError(code)))).rejects.toMatchObject({ code });
 }
 
 beforeEach(() => {
@@ -34,8 +41,24 @@ test('an uploaded file that no save named is removed', async () => {
   expect(mediaStore.remove.mock.calls).toEqual([[keys[0]]]);
 });
 
-test('a file that a save may have stored is kept', async () => {
+test('the files of a successful save are kept', async () => {
   await uploadFiles();
+  await pendingFiles.trackSave(keys, Promise.resolve());
+  await pendingFiles.removeUnusedFiles();
+
+  expect(mediaStore.remove).not.toHaveBeenCalled();
+});
+
+test('the files of a refused save are removed', async () => {
+  await failSave('functions/failed-precondition');
+  await pendingFiles.removeUnusedFiles();
+
+  expect(mediaStore.remove.mock.calls.flat()).toEqual(keys);
+});
+
+test('the files of a save that timed out are kept, even after a later refusal', async () => {
+  await failSave('timeout');
+  await failSave('functions/failed-precondition');
   await pendingFiles.removeUnusedFiles();
 
   expect(mediaStore.remove).not.toHaveBeenCalled();
