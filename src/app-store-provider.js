@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { Provider } from 'react-redux';
 
 import { LaunchBackdrop } from '@/components/launch-backdrop';
+import { OverlayProvider } from '@/components/overlay-provider';
 import { StorageFaultScreen } from '@/errors/storage-fault-screen';
 import { useServices } from '@/services/services-context';
 import { openStore } from '@/store/open-store';
@@ -24,10 +25,12 @@ export function AppStoreProvider({ children }) {
 
   if (openedStore.persistence.hasUnreadableSlices()) {
     return (
-      <StorageFaultScreen
-        onErase={openedStore.persistence.removeUnreadableSlices}
-        onRetry={() => setAttemptCount(attemptCount + 1)}
-      />
+      <OverlayProvider>
+        <StorageFaultScreen
+          onErase={openedStore.persistence.removeUnreadableSlices}
+          onRetry={() => setAttemptCount(attemptCount + 1)}
+        />
+      </OverlayProvider>
     );
   }
 

@@ -1,20 +1,17 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useFonts } from 'expo-font';
 import { I18nextProvider } from 'react-i18next';
 import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { AccountRoot } from '@/account-root';
 import { AppStoreProvider } from '@/app-store-provider';
 import { LaunchBackdrop } from '@/components/launch-backdrop';
-import { ConfirmProvider } from '@/confirm/confirm-provider';
 import { ErrorBoundary } from '@/errors/error-boundary';
 import { i18n } from '@/i18n';
-import { RootNavigator } from '@/navigation/root-navigator';
 import { ServicesContext } from '@/services/services-context';
 import { AppThemeProvider } from '@/theme/app-theme-provider';
 import { FONT_FILES } from '@/theme/font-files';
-import { ToastProvider } from '@/toast/toast-provider';
 
 export function App({ services }) {
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
@@ -37,16 +34,10 @@ export function App({ services }) {
 
 function AppContent() {
   return (
-    <ToastProvider>
-      <ConfirmProvider>
-        <AppStoreProvider>
-          <ErrorBoundary>
-            <BottomSheetModalProvider>
-              <RootNavigator />
-            </BottomSheetModalProvider>
-          </ErrorBoundary>
-        </AppStoreProvider>
-      </ConfirmProvider>
-    </ToastProvider>
+    <ErrorBoundary>
+      <AppStoreProvider>
+        <AccountRoot />
+      </AppStoreProvider>
+    </ErrorBoundary>
   );
 }

@@ -1,4 +1,4 @@
-import { createContext, useCallback, useContext, useState } from 'react';
+import { createContext, useCallback, useContext, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
@@ -16,6 +16,9 @@ export function ConfirmProvider({ children }) {
     (options) => new Promise((resolve) => setQuestion({ ...options, resolve })),
     [],
   );
+
+  // A question that is replaced or unmounted before its answer counts as cancelled.
+  useEffect(() => () => question?.resolve(false), [question]);
 
   function answerQuestion(isConfirmed) {
     setQuestion(null);

@@ -1,6 +1,5 @@
 import { useSelector } from 'react-redux';
 
-import { useSubscriptions } from '@/hooks/use-subscriptions';
 import { PatientTabs } from '@/navigation/patient-tabs';
 import { ROUTES } from '@/navigation/routes';
 import { ScreenStack, Stack } from '@/navigation/screen-stack';
@@ -22,17 +21,15 @@ import { MeasureScreen } from '@/screens/measure/measure-screen';
 import { MediaViewerScreen } from '@/screens/media/media-viewer-screen';
 import { SettingsScreen } from '@/screens/settings/settings-screen';
 import { selectOwnPatient } from '@/store/patients-slice';
-import { createAccountSubscriptions } from '@/sync/account-subscriptions';
 
 /** The screens of a patient and of their family. */
-export function PatientNavigator({ user }) {
+export function PatientNavigator() {
   const hasPatient = useSelector((state) => selectOwnPatient(state) !== null);
 
-  useSubscriptions(createAccountSubscriptions(user));
-
   if (!hasPatient) {
+    // The key unmounts the other screens at once. They would otherwise animate out, and render without a patient.
     return (
-      <ScreenStack>
+      <ScreenStack key="accountLoading">
         <Stack.Screen component={AccountLoadingScreen} name={ROUTES.accountLoading} />
       </ScreenStack>
     );

@@ -1,4 +1,3 @@
-import { useSubscriptions } from '@/hooks/use-subscriptions';
 import { ADMIN_SCREENS } from '@/navigation/admin-screens';
 import { ProviderTabs } from '@/navigation/provider-tabs';
 import { ROUTES } from '@/navigation/routes';
@@ -17,11 +16,8 @@ import { ExercisePickerScreen } from '@/screens/plan/exercise-picker-screen';
 import { PlanEditorScreen } from '@/screens/plan/plan-editor-screen';
 import { PlanVersionScreen } from '@/screens/plan/plan-version-screen';
 import { SettingsScreen } from '@/screens/settings/settings-screen';
-import { createAccountSubscriptions } from '@/sync/account-subscriptions';
 
 export function ProviderNavigator({ user }) {
-  useSubscriptions(createAccountSubscriptions(user));
-
   return (
     <ScreenStack>
       <Stack.Screen component={ProviderTabs} name={ROUTES.tabs} />

@@ -18,7 +18,7 @@ export function RootNavigator() {
   const theme = useMemo(() => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }), [background]);
 
   return (
-    <NavigationContainer key={user?.id} documentTitle={{ enabled: false }} theme={theme}>
+    <NavigationContainer documentTitle={{ enabled: false }} theme={theme}>
       <AccountNavigator user={user} />
     </NavigationContainer>
   );
@@ -42,5 +42,5 @@ function AccountNavigator({ user }) {
     );
   }
 
-  return user.role === 'provider' ? <ProviderNavigator user={user} /> : <PatientNavigator user={user} />;
+  return user.role === 'provider' ? <ProviderNavigator user={user} /> : <PatientNavigator />;
 }

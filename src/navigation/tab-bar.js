@@ -48,7 +48,7 @@ export function TabBar({ descriptors, insets, navigation, state }) {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  badge: { position: 'absolute', right: -3, top: -4 },
+  badge: { left: 38, position: 'absolute', top: -5 },
   bar: { backgroundColor: colors.surface, borderTopColor: colors.divider, borderTopWidth: 1 },
   pill: { backgroundColor: colors.surface, borderRadius: RADII.button, height: 32, width: 58 },
   selectedPill: { backgroundColor: colors.primaryTint },

@@ -1,5 +1,6 @@
 import { createContext, useCallback, useContext, useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -44,32 +45,30 @@ export function ToastProvider({ children }) {
     <ToastContext value={showToast}>
       {children}
       {toast ? (
-        <Animated.View
-          entering={FadeIn.duration(150)}
-          role="status"
-          style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+        <KeyboardStickyView
+          offset={{ opened: insets.bottom }}
+          style={[styles.frame, { bottom: insets.bottom + BOTTOM_OFFSET }]}
         >
-          <Icon color="background" name={toast.icon} />
-          <Text color="background" variant="bodyStrong">
-            {toast.message}
-          </Text>
-        </Animated.View>
+          <Animated.View entering={FadeIn.duration(150)} role="status" style={styles.toast}>
+            <Icon color="background" name={toast.icon} />
+            <Text color="background" variant="bodyStrong">
+              {toast.message}
+            </Text>
+          </Animated.View>
+        </KeyboardStickyView>
       ) : null}
     </ToastContext>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
+  frame: { left: SPACING.md, pointerEvents: 'none', position: 'absolute', right: SPACING.md },
   toast: {
     alignItems: 'center',
     backgroundColor: colors.text,
     borderRadius: RADII.button,
     flexDirection: 'row',
     gap: SPACING.sm,
-    left: SPACING.md,
     padding: SPACING.md,
-    pointerEvents: 'none',
-    position: 'absolute',
-    right: SPACING.md,
   },
 }));

@@ -6,7 +6,9 @@ import {
   buildExerciseLog,
   buildPatient,
   buildPlan,
+  buildSummary,
   buildUser,
+  PATIENT_PATH,
   TODAY,
   toInstant,
 } from '../support/sample-study';
@@ -87,6 +89,36 @@ describe('the end of a session', () => {
     await app.pressControl('Sign out');
 
     expect(await app.findByText('1 item has not been sent')).toBeOnTheScreen();
+  });
+
+  test('an open confirmation closes with the session', async () => {
+    const app = await openApp('provider');
+
+    await app.pressControl('Settings');
+    await app.pressControl('Sign out');
+    app.services.firebase.setUserId(null);
+    await app.findByText('Please sign in again');
+
+    expect(app.queryByText('Sign out of Bendwell?')).not.toBeOnTheScreen();
+  });
+
+  test('a toast that names a patient closes with the session', async () => {
+    const app = await openApp('provider', buildSummary({ unreviewedPainByDate: { [TODAY]: 8 } }));
+
+    await app.pressControl('Mark as reviewed');
+    await app.findByText('Margaret Ellison’s pain is marked as reviewed');
+    app.services.firebase.setUserId(null);
+    await app.findByText('Please sign in again');
+
+    expect(app.queryByText(/Margaret/)).not.toBeOnTheScreen();
+  });
+
+  test('a family member who loses the patient before the account closes can sign out', async () => {
+    const app = await openApp('family');
+
+    app.services.firebase.setDocument(PATIENT_PATH, null);
+
+    expect(await app.findByText('Sign out')).toBeOnTheScreen();
   });
 
   test('a deactivated account is signed out with the reason', async () => {
@@ -181,14 +213,37 @@ describe('Home', () => {
 
     expect(app.getByText('Surgery in 3 days')).toBeOnTheScreen();
   });
+});
 
-  test('a render fault is reported and offers Retry', async () => {
-    const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+describe('a render fault', () => {
+  let consoleError;
+
+  beforeEach(() => {
+    consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  });
+
+  afterEach(() => consoleError.mockRestore());
+
+  async function openFaultyApp() {
     const app = renderApp(createStubServices('patient', buildPatient({ displayName: null })));
 
-    expect(await app.findByText('Retry')).toBeOnTheScreen();
-    expect(app.services.crashReporter.getReports()).toMatchObject([{ source: 'render' }]);
+    await app.findByText('Something went wrong');
 
-    consoleError.mockRestore();
+    return app;
+  }
+
+  test('is reported', async () => {
+    const app = await openFaultyApp();
+
+    expect(app.services.crashReporter.getReports()).toMatchObject([{ source: 'render' }]);
+  });
+
+  test('is cleared by Retry once the server has corrected the document', async () => {
+    const app = await openFaultyApp();
+
+    app.services.firebase.setDocuments(buildPatient());
+    await app.pressControl('Retry');
+
+    expect(await app.findByText('Hello, Margaret')).toBeOnTheScreen();
   });
 });

@@ -52,7 +52,8 @@ export function SignInScreen({ navigation }) {
           name="password"
           onSubmitEditing={submit}
         />
-        {endReason ? <SessionEndNotice endReason={endReason} /> : <ErrorNotice error={submitError} />}
+        {endReason ? <SessionEndNotice endReason={endReason} /> : null}
+        <ErrorNotice error={submitError} />
         <Column gap="xxs">
           <Button isBusy={isSubmitting} title={t('signIn')} onPress={submit} />
           <Button
