@@ -29,11 +29,15 @@ export function ChangeList({ changes }) {
           <Row style={styles.values} wrap>
             {previousText ? (
               <>
-                <Text color="textSecondary">{previousText}</Text>
+                <Text color="textSecondary" style={styles.text}>
+                  {previousText}
+                </Text>
                 <Icon color="textSecondary" name="arrow-right" size={18} />
               </>
             ) : null}
-            <Text variant="bodyStrong">{newText}</Text>
+            <Text style={styles.text} variant="bodyStrong">
+              {newText}
+            </Text>
           </Row>
         </Column>
       ))}
@@ -45,5 +49,6 @@ const useStyles = makeStyles(({ colors }) => ({
   changedValue: { width: '100%' },
   firstValue: { maxWidth: '100%', minWidth: '46%' },
   list: { backgroundColor: colors.background, borderRadius: RADII.control, columnGap: SPACING.md, rowGap: SPACING.xs },
+  text: { maxWidth: '100%' },
   values: { columnGap: SPACING.xs },
 }));

@@ -15,6 +15,7 @@ export function Checkbox({ isChecked, label, onChange, ...props }) {
 
   return (
     <ListRow
+      accessibilityHint={props.subtitle}
       aria-checked={isChecked}
       aria-label={label}
       hasChevron={false}

@@ -6,7 +6,7 @@ export function NumberedStep({ children, number }) {
   const styles = useStyles();
 
   return (
-    <Row accessible align="flex-start" gap="sm">
+    <Row align="flex-start" gap="sm">
       <Column align="center" justify="center" style={styles.marker}>
         <Text color="primary" maxFontSizeMultiplier={1.4} variant="chip">
           {number}

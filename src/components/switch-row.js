@@ -25,6 +25,7 @@ export function SwitchRow({ icon, isOn, label, onChange, ...props }) {
 
   return (
     <ListRow
+      accessibilityHint={props.subtitle}
       aria-checked={isOn}
       aria-label={label}
       hasChevron={false}
