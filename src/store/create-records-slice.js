@@ -13,7 +13,7 @@ function getPatientCache(state, patientId) {
 
 const isNewer = (record, otherRecord) => Boolean(record) && record.updatedAt > otherRecord.updatedAt;
 
-const createUnsentRecord = (item) => ({
+export const createUnsentRecord = (item) => ({
   ...item.fields,
   id: item.id,
   outboxKey: item.key,

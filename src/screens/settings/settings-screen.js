@@ -8,6 +8,7 @@ import { NotificationSettings } from '@/components/notifications/notification-se
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
 import { ProfileCard } from '@/components/settings/profile-card';
+import { RefusedRecords } from '@/components/settings/refused-records';
 import { Text } from '@/components/text';
 import { selectUser } from '@/store/session-slice';
 import { selectStudySettings } from '@/store/study-slice';
@@ -20,6 +21,7 @@ export function SettingsScreen() {
   return (
     <Screen header={<ScreenHeader title={t('title')} />}>
       <ProfileCard user={user} />
+      <RefusedRecords />
       <NotificationSettings />
       {user.role === 'provider' ? null : <DownloadsSection />}
       {user.role === 'provider' ? null : <HelpLinkCard />}
