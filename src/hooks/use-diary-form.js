@@ -1,6 +1,6 @@
 import { diaryAnswersSchema, FUNCTION_QUESTIONS } from '@bendwell/domain/diary';
 import { applyItemProgress } from '@bendwell/domain/exercise-logs';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { z } from 'zod';
 
@@ -26,7 +26,17 @@ const createFormValues = (entry) => ({
 // The store freezes what it holds, and react-hook-form goes on changing its own values.
 const copyValues = (values) => JSON.parse(JSON.stringify(values));
 
-/** The diary form for `date`, with a draft that survives the app closing. */
+const pickEditedValues = (values, savedValues) =>
+  Object.fromEntries(
+    Object.entries(copyValues(values)).filter(
+      ([name, value]) => JSON.stringify(value) !== JSON.stringify(savedValues[name]),
+    ),
+  );
+
+/**
+ * The diary form for `date`. Its draft survives the app closing, and holds only the edited fields, so that the
+ * others follow `entry` when it arrives or changes.
+ */
 export function useDiaryForm({ date, entry, onInvalid, onSaved }) {
   const dispatch = useDispatch();
   const store = useStore();
@@ -35,8 +45,10 @@ export function useDiaryForm({ date, entry, onInvalid, onSaved }) {
   const hasDraft = useSelector((state) => selectDraft(state, key) !== undefined);
   const disablePrompt = useDiscardPrompt(hasDraft, () => dispatch(draftRemoved({ ownerId, key })));
 
+  const getCurrentValues = () => ({ ...createFormValues(entry), ...selectDraft(store.getState(), key) });
+
   const diaryForm = useValidatedForm({
-    defaultValues: selectDraft(store.getState(), key) ?? createFormValues(entry),
+    defaultValues: getCurrentValues(),
     schema: formSchema,
     onInvalid,
     async onSubmit({ progressByItemId, ...answers }) {
@@ -48,13 +60,26 @@ export function useDiaryForm({ date, entry, onInvalid, onSaved }) {
       onSaved();
     },
   });
-  const { subscribe } = diaryForm.form;
+  const { reset, subscribe } = diaryForm.form;
+
+  const showCurrentValues = useEffectEvent(() => reset(getCurrentValues()));
+
+  const saveDraft = useEffectEvent((values) => {
+    const value = pickEditedValues(values, createFormValues(entry));
+
+    dispatch(Object.keys(value).length > 0 ? draftSaved({ ownerId, key, value }) : draftRemoved({ ownerId, key }));
+  });
 
   useEffect(() => {
-    const saveDraft = ({ values }) => dispatch(draftSaved({ ownerId, key, value: copyValues(values) }));
+    showCurrentValues();
+  }, [entry?.updatedAt]);
 
-    return subscribe({ callback: saveDraft, formState: { values: true } });
-  }, [dispatch, key, ownerId, subscribe]);
+  useEffect(() => {
+    // `name` is set for an edit, and not for a reset.
+    const handleChange = ({ name, values }) => name && saveDraft(values);
+
+    return subscribe({ callback: handleChange, formState: { values: true } });
+  }, [subscribe]);
 
   return diaryForm;
 }

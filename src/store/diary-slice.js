@@ -3,12 +3,15 @@ import { addDays } from '@bendwell/domain/time';
 
 import { AppError } from '@/errors/app-error';
 import { createRecordsSlice } from '@/store/create-records-slice';
-import { draftRemoved, selectOwnDrafts } from '@/store/drafts-slice';
+import { draftRemoved } from '@/store/drafts-slice';
 import { queueExerciseLog } from '@/store/exercise-logs-slice';
 import { selectCanRecord, selectOwnPatient } from '@/store/patients-slice';
 import { queueRecord } from '@/store/queue-record';
 import { selectUser } from '@/store/session-slice';
 import { getLocalDate } from '@/utils/local-dates';
+
+// The rules' limit: a form for yesterday that stayed open past midnight.
+const MAX_NEW_ENTRY_AGE_DAYS = 2;
 
 export const diaryRecords = createRecordsSlice({
   name: 'diaryEntries',
@@ -37,13 +40,13 @@ export function selectIsDiaryDue(state, date) {
 
 export const getDiaryDraftKey = (date) => `diary/${date}`;
 
-// Yesterday's entry can be edited for two more days, so no form can open an older draft.
-const isExpiredDraftKey = (key, savedDate) =>
-  key.startsWith(getDiaryDraftKey('')) && key < getDiaryDraftKey(addDays(savedDate, -3));
-
 function assertCanSave(date, previousEntry, now) {
   if (!previousEntry && date > getLocalDate(now)) {
     throw new AppError('refused', `date ${date} is in the future`, { reason: 'diary.futureDate' });
+  }
+
+  if (!previousEntry && date < addDays(getLocalDate(now), -MAX_NEW_ENTRY_AGE_DAYS)) {
+    throw new AppError('refused', `date ${date} is too old for a new entry`, { reason: 'diary.dateTooOld' });
   }
 
   if (previousEntry && !isEntryEditable(previousEntry, now)) {
@@ -67,7 +70,5 @@ export const saveDiaryEntry =
     }
 
     await flushStore();
-    Object.keys(selectOwnDrafts(getState()))
-      .filter((key) => key === getDiaryDraftKey(date) || isExpiredDraftKey(key, date))
-      .forEach((key) => dispatch(draftRemoved({ ownerId: user.id, key })));
+    dispatch(draftRemoved({ ownerId: user.id, key: getDiaryDraftKey(date) }));
   };

@@ -1,9 +1,10 @@
 import { DAY_MS, HOUR_MS } from '@bendwell/domain/time';
-import { fireEvent } from '@testing-library/react-native';
+import { act, fireEvent } from '@testing-library/react-native';
 import moment from 'moment';
+import { BackHandler } from 'react-native';
 
 import { answerDiary, openDiary, saveDiary } from '../support/diary-steps';
-import { openApp } from '../support/open-app';
+import { openApp, setAppState } from '../support/open-app';
 import { renderApp } from '../support/render-app';
 import {
   buildDiaryEntry,
@@ -19,7 +20,17 @@ import { createError } from '../support/stub-firebase';
 
 const ENTRY_PATH = `${PATIENT_PATH}/diaryEntries/${TODAY}`;
 
+const backHandlers = new Set();
+
+jest.spyOn(BackHandler, 'addEventListener').mockImplementation((eventName, handler) => {
+  backHandlers.add(handler);
+
+  return { remove: () => backHandlers.delete(handler) };
+});
+
 afterEach(() => moment.tz.setDefault());
+
+const pressAndroidBack = () => act(() => [...backHandlers].reverse().some((handler) => handler()));
 
 async function submitDiary(app) {
   await app.pressControl(/^Save/);
@@ -50,6 +61,15 @@ describe('answers', () => {
     await app.pressControl('Save diary');
 
     expect(await app.findByText('Enter 600 or less')).toBeOnTheScreen();
+  });
+
+  test('a screen reader can adjust the pain', async () => {
+    const app = await openApp('patient');
+
+    await openDiary(app);
+    fireEvent(app.getByLabelText('Pain'), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+
+    expect(app.getByLabelText('Pain')).toHaveAccessibilityValue({ text: '1 out of 10' });
   });
 
   test('zeros are stored as values, and blank steps as null', async () => {
@@ -134,6 +154,20 @@ describe('saving', () => {
     expect(await app.findByText(/server did not accept this/)).toBeOnTheScreen();
   });
 
+  test('a refused entry can be removed in Settings', async () => {
+    const app = await openApp('patient');
+
+    app.services.firebase.writeDocument.mockRejectedValue(createError('permission-denied'));
+    await saveDiary(app);
+    await app.pressControl('Done');
+    await app.pressControl('Settings');
+    await app.pressControl('Remove');
+    await app.pressControl('Yes, remove it');
+    await app.pressControl('Back');
+
+    expect(await app.findByLabelText('Diary, Due')).toBeOnTheScreen();
+  });
+
   test("an entry opened at 23:30 in UTC−8 and saved after midnight keeps the patient's date", async () => {
     moment.tz.setDefault('Etc/GMT+8');
 
@@ -149,34 +183,76 @@ describe('saving', () => {
   });
 });
 
-describe('leaving', () => {
-  test('Back on an edited form asks before discarding', async () => {
+describe('an open form', () => {
+  test('takes its unedited answers from an entry that arrives', async () => {
     const app = await openApp('patient');
 
     await openDiary(app);
     await app.enterText('Minutes walked', '15');
-    await app.pressControl('Back');
+    app.services.firebase.setDocuments(buildDiaryEntry(TODAY, { pain: 6, walkMinutes: 40, steps: 900 }));
+    await app.findByDisplayValue('900');
+    await submitDiary(app);
+
+    expect(app.services.firebase.getDocument(ENTRY_PATH)).toMatchObject({ pain: 6, walkMinutes: 15, steps: 900 });
+  });
+
+  test('stops asking about today once the date has changed', async () => {
+    const app = await openApp('patient');
+
+    await openDiary(app);
+    app.services.clock.advanceTime(DAY_MS);
+    setAppState('active');
+
+    expect(await app.findByText('How was your pain that day?')).toBeOnTheScreen();
+  });
+});
+
+describe('leaving', () => {
+  test('Android Back on an edited form asks before discarding', async () => {
+    const app = await openApp('patient');
+
+    await openDiary(app);
+    await app.enterText('Minutes walked', '15');
+    pressAndroidBack();
     await app.pressControl('Keep editing');
 
     expect(app.getByLabelText('Minutes walked')).toHaveDisplayValue('15');
   });
 
-  test('Back on an untouched form leaves at once', async () => {
+  test('Back on a form whose edits were undone leaves at once', async () => {
     const app = await openApp('patient');
 
     await openDiary(app);
+    await app.enterText('Minutes walked', '15');
+    await app.enterText('Minutes walked', '');
     await app.pressControl('Back');
 
     expect(await app.findByText('Hello, Margaret')).toBeOnTheScreen();
   });
 
-  test('a submitted form is no longer in the stack', async () => {
+  test('Android Back after saving leads to Home, not to the submitted form', async () => {
     const app = await openApp('patient');
 
     await saveDiary(app);
-    await app.pressControl('Done');
+    pressAndroidBack();
 
     expect(await app.findByText('Hello, Margaret')).toBeOnTheScreen();
+  });
+
+  test('pressing Back twice closes one screen', async () => {
+    const app = await openApp('patient');
+
+    await openDiary(app);
+    await app.pressControl('See past entries');
+
+    const backButton = await app.findByLabelText('Back');
+
+    act(() => {
+      fireEvent.press(backButton);
+      fireEvent.press(backButton);
+    });
+
+    expect(await app.findByText('How is your pain today?')).toBeOnTheScreen();
   });
 
   test('a draft survives a restart', async () => {

@@ -6,34 +6,21 @@ import { Button } from '@/components/button';
 import { selectIsDiaryDue } from '@/store/diary-slice';
 
 /** A button for each of today and yesterday that has no entry. */
-export function AddEntryButtons({ style, today, onSelect }) {
+export function AddEntryButtons({ today, ...props }) {
   const { t } = useTranslation('diary');
-  const yesterday = addDays(today, -1);
-  const isTodayDue = useSelector((state) => selectIsDiaryDue(state, today));
-  const isYesterdayDue = useSelector((state) => selectIsDiaryDue(state, yesterday));
 
   return (
     <>
-      {isTodayDue ? (
-        <Button
-          icon="plus"
-          size="small"
-          style={style}
-          title={t('history.addToday')}
-          variant="tonal"
-          onPress={() => onSelect(today)}
-        />
-      ) : null}
-      {isYesterdayDue ? (
-        <Button
-          icon="plus"
-          size="small"
-          style={style}
-          title={t('history.addYesterday')}
-          variant="tonal"
-          onPress={() => onSelect(yesterday)}
-        />
-      ) : null}
+      <AddEntryButton date={today} title={t('history.addToday')} {...props} />
+      <AddEntryButton date={addDays(today, -1)} title={t('history.addYesterday')} {...props} />
     </>
   );
+}
+
+function AddEntryButton({ date, style, title, onSelect }) {
+  const isDue = useSelector((state) => selectIsDiaryDue(state, date));
+
+  return isDue ? (
+    <Button icon="plus" size="small" style={style} title={title} variant="tonal" onPress={() => onSelect(date)} />
+  ) : null;
 }

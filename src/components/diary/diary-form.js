@@ -76,7 +76,7 @@ function SavedEntryStatus({ entry, today }) {
   const { t } = useTranslation('diary');
 
   if (entry.syncState === 'failed') {
-    return <SyncFailureNotice record={entry} title={t('syncStates.failed')} />;
+    return <SyncFailureNotice isRemovable record={entry} title={t('syncStates.failed')} />;
   }
 
   return (

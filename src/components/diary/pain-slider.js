@@ -12,6 +12,7 @@ import { FieldError } from '@/forms/form-field';
 import { makeStyles, MIN_TARGET_SIZE, RADII } from '@/theme';
 
 const THUMB_SIZE = 32;
+const ACCESSIBILITY_ACTIONS = [{ name: 'decrement' }, { name: 'increment' }];
 const PAIN_VALUES = Array.from({ length: PAIN_RANGE.max + 1 }, (_, pain) => pain);
 
 export function PainSlider({ control }) {
@@ -20,24 +21,36 @@ export function PainSlider({ control }) {
   const { field, fieldState } = useController({ control, name: 'pain' });
   const pain = field.value;
 
-  function stepTo(nextPain) {
+  function changePainBy(difference) {
+    const nextPain = Math.min(Math.max((pain ?? PAIN_RANGE.min) + difference, PAIN_RANGE.min), PAIN_RANGE.max);
+
     field.onChange(nextPain);
-    AccessibilityInfo.announceForAccessibility(`${nextPain} ${t('pain.outOfTen')}`);
+    AccessibilityInfo.announceForAccessibility(t('pain.spokenValue', { value: nextPain }));
   }
 
   return (
     <Column gap="xxs">
       <PainValue pain={pain} />
-      <View style={styles.slider}>
+      {/* On iOS the native slider drops its label, and role="slider" sets no trait. */}
+      <View
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        accessibilityRole="adjustable"
+        accessible
+        aria-label={t('pain.label')}
+        aria-valuetext={pain === null ? t('function.unanswered') : t('pain.spokenValue', { value: pain })}
+        style={styles.slider}
+        onAccessibilityAction={({ nativeEvent }) => changePainBy(nativeEvent.actionName === 'increment' ? 1 : -1)}
+      >
         <SliderTrack pain={pain} />
         {/* The native slider takes the gestures. Touching its thumb at 0 fires onSlidingComplete only. */}
         <Slider
-          accessibilityLabel={t('pain.label')}
+          importantForAccessibility="no"
           maximumValue={PAIN_RANGE.max}
           minimumValue={PAIN_RANGE.min}
           step={1}
           style={styles.nativeSlider}
           tapToSeek
+          testID="pain-slider"
           thumbSize={THUMB_SIZE}
           value={pain ?? PAIN_RANGE.min}
           onSlidingComplete={field.onChange}
@@ -71,14 +84,14 @@ export function PainSlider({ control }) {
           icon="minus"
           label={t('pain.decrease')}
           style={styles.button}
-          onPress={() => stepTo(pain === null ? PAIN_RANGE.min : pain - 1)}
+          onPress={() => changePainBy(-1)}
         />
         <IconButton
           disabled={pain === PAIN_RANGE.max}
           icon="plus"
           label={t('pain.increase')}
           style={styles.button}
-          onPress={() => stepTo((pain ?? PAIN_RANGE.min) + 1)}
+          onPress={() => changePainBy(1)}
         />
       </Row>
       <FieldError label={t('pain.label')} message={fieldState.error?.message} />

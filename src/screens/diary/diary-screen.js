@@ -15,6 +15,7 @@ import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
 import { StatusPlaceholder } from '@/components/status-placeholder';
 import { SyncFailureNotice } from '@/components/sync-status';
+import { useToday } from '@/hooks/use-today';
 import { ROUTES } from '@/navigation/routes';
 import { useServices } from '@/services/services-context';
 import { selectDiaryEntry, selectHasLoadedDiary } from '@/store/diary-slice';
@@ -33,14 +34,15 @@ function DiaryDay({ navigation, route }) {
   const { clock } = useServices();
   // A form that stays open past midnight keeps its date.
   const [openedAt] = useState(clock.getTime);
-  const today = getLocalDate(openedAt);
-  const date = route.params?.date ?? today;
+  const openedDate = getLocalDate(openedAt);
+  const date = route.params?.date ?? openedDate;
+  const today = useToday();
   const { role } = useSelector(selectUser);
   const patient = useSelector(selectOwnPatient);
   const canRecord = useSelector(selectCanRecord);
   const hasLoaded = useSelector((state) => selectHasLoadedDiary(state, patient.id));
   const entry = useSelector((state) => selectDiaryEntry(state, patient.id, date));
-  const isEditable = canRecord && (entry ? isEntryEditable(entry, openedAt) : canCreateEntry(date, today));
+  const isEditable = canRecord && (entry ? isEntryEditable(entry, openedAt) : canCreateEntry(date, openedDate));
 
   if (role === 'family') {
     return <PatientOnlyScreen illustration="notebook" title={t('titles.general')} />;
@@ -82,7 +84,7 @@ function DiaryDay({ navigation, route }) {
   return (
     <Screen header={header}>
       <ReadOnlyNotice patient={patient} />
-      <SyncFailureNotice record={entry} title={t('syncStates.failed')} />
+      <SyncFailureNotice isRemovable record={entry} title={t('syncStates.failed')} />
       {entry && canRecord ? <Notice icon="lock-outline" message={t('refusals.locked')} tone="primary" /> : null}
       {entry ? (
         <DiaryEntryDetail entry={entry} patientId={patient.id} />

@@ -32,6 +32,15 @@ async function startPatient(documents) {
   };
 }
 
+test.each([
+  ['2027-03-19', 'diary.futureDate'],
+  ['2027-03-15', 'diary.dateTooOld'],
+])('a new entry for %s is refused on 18 March as %s', async (date, reason) => {
+  const { savePain } = await startPatient();
+
+  await expect(savePain(6, date)).rejects.toMatchObject({ details: { reason } });
+});
+
 describe('a failed write', () => {
   test('stays queued however often the network fails', async () => {
     const { firebase, getEntry, savePain } = await startPatient();
