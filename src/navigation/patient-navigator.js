@@ -12,8 +12,8 @@ import { DiaryHistoryScreen } from '@/screens/diary/diary-history-screen';
 import { DiarySavedScreen } from '@/screens/diary/diary-saved-screen';
 import { DiaryScreen } from '@/screens/diary/diary-screen';
 import { DownloadsScreen } from '@/screens/exercises/downloads-screen';
-import { ExerciseDetailScreen } from '@/screens/exercises/exercise-detail-screen';
 import { GuidedSessionScreen } from '@/screens/exercises/guided-session-screen';
+import { PrescribedExerciseScreen } from '@/screens/exercises/prescribed-exercise-screen';
 import { HelpScreen } from '@/screens/help/help-screen';
 import { ArticleScreen } from '@/screens/learn/article-screen';
 import { MeasureResultScreen } from '@/screens/measure/measure-result-screen';
@@ -41,7 +41,7 @@ export function PatientNavigator() {
       <Stack.Screen component={SettingsScreen} name={ROUTES.settings} />
       <Stack.Screen component={MediaViewerScreen} name={ROUTES.mediaViewer} options={{ gestureEnabled: false }} />
       <Stack.Screen component={DownloadsScreen} name={ROUTES.downloads} />
-      <Stack.Screen component={ExerciseDetailScreen} name={ROUTES.exerciseDetail} />
+      <Stack.Screen component={PrescribedExerciseScreen} name={ROUTES.exerciseDetail} />
       <Stack.Screen component={GuidedSessionScreen} name={ROUTES.guidedSession} options={{ gestureEnabled: false }} />
       <Stack.Screen component={ArticleScreen} name={ROUTES.article} />
       <Stack.Screen component={HelpScreen} name={ROUTES.help} />
