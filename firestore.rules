@@ -16,9 +16,16 @@ service cloud.firestore {
       return request.auth != null && request.auth.uid == userId;
     }
 
+    // A new temporary password ends the sessions that began before it.
+    function hasAccess(user) {
+      let revokedAt = user.get('sessionsRevokedAt', null);
+
+      return user.isActive && (revokedAt == null || request.auth.token.auth_time * 1000 >= revokedAt.toMillis());
+    }
+
     // A claim outlives a revocation by up to an hour, so everything but the role is read from documents.
     function hasRole(roles) {
-      return request.auth != null && request.auth.token.get('role', null) in roles && getCaller().isActive;
+      return request.auth != null && request.auth.token.get('role', null) in roles && hasAccess(getCaller());
     }
 
     function isEnrolled() {

@@ -11,7 +11,8 @@ const region = defineString('FUNCTIONS_REGION', {
   description: 'The region to run in, such as europe-west2. The app is built with the same value.',
 });
 
-setGlobalOptions({ region });
+// A new project's Cloud Run quota can refuse the default maxInstances, and one instance serves 80 requests at once.
+setGlobalOptions({ maxInstances: 10, memory: '512MiB', region });
 
 const app = initializeApp();
 

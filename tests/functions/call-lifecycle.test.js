@@ -7,6 +7,7 @@ import { scheduleConsultation } from '../../functions/src/calls/schedule-consult
 import { createStudy } from '../support/create-study';
 import { registerTestDevice } from '../support/register-test-device';
 import { expectRefusal } from '../support/server-helpers';
+import { writeCareTeam } from '../support/write-care-team';
 
 const toInstant = (time) => Date.parse(`2027-03-18T${time}Z`);
 
@@ -29,7 +30,7 @@ async function changeCall(fields) {
 beforeEach(async () => {
   const consultationId = randomUUID();
 
-  team = await study.createCareTeam();
+  team = await writeCareTeam(database);
   callPath = `consultations/${consultationId}`;
   await scheduleConsultation(getContextAt('08:00', team.provider), {
     consultationId,
@@ -64,6 +65,14 @@ describe('pushes', () => {
     await handleConsultationChange(getContextAt('09:01'), { before: null, after: call });
 
     expect(await phone.readPushedKinds()).toEqual(['callCancelled']);
+  });
+
+  test('an event for an erased patient succeeds, so that it is not retried', async () => {
+    await database.deleteDocument(`patients/${team.patientId}`);
+
+    await expect(
+      handleConsultationChange(getContextAt('08:00'), { before: null, after: call }),
+    ).resolves.toBeUndefined();
   });
 
   test('only an unlinked relative loses their reminder', async () => {
@@ -141,10 +150,12 @@ describe('getCallCredentials', () => {
     await expectRefusal(getCredentials('10:00', team.admin), 'common.notAllowed');
   });
 
-  test.each([{}, { ...TURN_SETTINGS, TURN_URLS: 'https://turn.example.test' }])(
-    'is refused with the settings %j',
-    async (turnSettings) => {
-      await expectRefusal(getCredentials('10:00', team.patient, turnSettings), 'calls.notConfigured');
-    },
-  );
+  test.each([
+    ['TURN_URLS, TURN_SECRET', {}],
+    ['TURN_URLS', { ...TURN_SETTINGS, TURN_URLS: 'https://turn.example.test' }],
+  ])('names %s as missing from the settings %j', async (missingSettings, turnSettings) => {
+    await expectRefusal(getCredentials('10:00', team.patient, turnSettings), 'calls.notConfigured', {
+      missingSettings,
+    });
+  });
 });

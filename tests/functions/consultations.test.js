@@ -10,6 +10,7 @@ import { requestConsultation } from '../../functions/src/calls/request-consultat
 import { scheduleConsultation } from '../../functions/src/calls/schedule-consultation';
 import { createStudy } from '../support/create-study';
 import { expectRefusal } from '../support/server-helpers';
+import { writeCareTeam } from '../support/write-care-team';
 
 const toInstant = (time) => Date.parse(`2027-03-18T${time}Z`);
 
@@ -37,7 +38,7 @@ const assignAdminToo = () =>
   database.updateDocument(`patients/${team.patientId}`, { providerUserIds: [team.provider.id, team.admin.id] });
 
 beforeEach(async () => {
-  team = await study.createCareTeam({ timeZone: 'Europe/London' });
+  team = await writeCareTeam(database, { timeZone: 'Europe/London' });
   consultationId = randomUUID();
 });
 
@@ -123,8 +124,9 @@ describe('scheduleConsultation', () => {
   });
 
   test("names the time of the provider's conflicting call", async () => {
-    const { patientId } = await study.createCareTeam({ provider: team.provider });
+    const { patientId } = await writeCareTeam(database);
 
+    await database.updateDocument(`patients/${patientId}`, { providerUserIds: [team.provider.id] });
     await scheduleCall('10:00');
 
     await expectRefusal(scheduleOtherCall('10:15', { patientId }), 'calls.providerBusy', {
@@ -172,7 +174,7 @@ describe('scheduleConsultation', () => {
   });
 
   test("refuses the id of another patient's request", async () => {
-    const { patientId, provider } = await study.createCareTeam();
+    const { patientId, provider } = await writeCareTeam(database);
 
     await sendRequest();
 
@@ -189,6 +191,10 @@ describe('declineConsultation', () => {
     await callAs(team.provider, declineConsultation, { declineNote });
 
     expect(await readConsultation()).toMatchObject({ status: 'declined', declineNote, closedAt: NOW });
+  });
+
+  test.each(['patient', 'family', 'admin'])('is refused for the %s, who is not an assigned provider', async (name) => {
+    await expectRefusal(callAs(team[name], declineConsultation, { declineNote }), 'common.notAllowed');
   });
 
   test('needs a note', async () => {
@@ -228,8 +234,8 @@ describe('a scheduled call', () => {
     expect(await readConsultation()).toMatchObject({ status: 'completed' });
   });
 
-  test('cannot be ended by the patient', async () => {
-    await expectRefusal(callAs(team.patient, completeConsultation, {}, toInstant('10:20')), 'common.notAllowed');
+  test.each(['patient', 'family', 'admin'])('cannot be ended by the %s user', async (name) => {
+    await expectRefusal(callAs(team[name], completeConsultation, {}, toInstant('10:20')), 'common.notAllowed');
   });
 
   test('cannot be ended before Join opens', async () => {

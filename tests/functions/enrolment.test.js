@@ -56,6 +56,14 @@ test("stores the patient with the care team's names", async () => {
   });
 });
 
+test('stores a name with single spaces', async () => {
+  const input = buildInput({ displayName: ' Arthur  Penhale ' });
+
+  await enrolAsAdmin(input);
+
+  expect(await readPatients(input.studyId)).toMatchObject([{ displayName: 'Arthur Penhale' }]);
+});
+
 test('ignores a role or admin flag in the input', async () => {
   const input = buildInput({ role: 'provider', isAdmin: true });
 

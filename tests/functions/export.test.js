@@ -2,10 +2,12 @@ import { HOUR_MS, MINUTE_MS } from '@bendwell/domain/time';
 
 import { exportStudy, removeExpiredExports } from '../../functions/src/export/export-study';
 import { getObjectSize } from '../../functions/src/media/object-store';
+import { createS3UrlSigner } from '../../functions/src/media/s3-url-signer';
 import { setPatientStatus } from '../../functions/src/participants/set-patient-status';
 import { createStudy } from '../support/create-study';
 import { downloadExport } from '../support/download-export';
-import { readAuditEvents, writeConsultation } from '../support/server-helpers';
+import { expectRefusal, readAuditEvents, writeConsultation } from '../support/server-helpers';
+import { writeCareTeam } from '../support/write-care-team';
 
 const ENROLMENT = {
   enrolledAt: Date.parse('2026-01-03T12:00-08:00'),
@@ -51,13 +53,13 @@ const DOCUMENTS = {
   },
 };
 
-const { close, createCareTeam, createExercise, createPlan, database, getContext, urlSigner } = createStudy();
+const { close, createExercise, createPlan, database, getContext, urlSigner } = createStudy();
 let files;
 let team;
 
 beforeAll(async () => {
-  team = await createCareTeam({ ...ENROLMENT, studyId: 'BW-002' });
-  await createCareTeam({ ...ENROLMENT, studyId: 'BW-001', knee: 'both' });
+  team = await writeCareTeam(database, { ...ENROLMENT, studyId: 'BW-002' });
+  await writeCareTeam(database, { ...ENROLMENT, studyId: 'BW-001', knee: 'both' });
 
   const { admin, patient, patientId } = team;
   const exercises = [
@@ -169,4 +171,28 @@ test('an export that the app left in the store is removed after an hour', async 
 
   await removeExpiredExports({ ...context, now: context.now + HOUR_MS + MINUTE_MS });
   expect(await getObjectSize(urlSigner, key)).toBeNull();
+});
+
+test('an export is audited before its zip is stored', async () => {
+  const context = getContext(team.admin, { now: SAVED_AT });
+  const signUrl = (request) =>
+    request.method === 'PUT' ? Promise.reject(new Error('Interrupted')) : urlSigner.signUrl(request);
+
+  await expect(exportStudy({ ...context, urlSigner: { signUrl } })).rejects.toThrow('Interrupted');
+
+  expect(await readAuditEvents(database, 'studyExported', null)).toContainEqual(
+    expect.objectContaining({ createdAt: SAVED_AT }),
+  );
+});
+
+test('without object store settings, no patient is read', async () => {
+  const readDocuments = jest.fn();
+  const context = getContext(team.admin, {
+    database: { ...database, readDocuments },
+    urlSigner: createS3UrlSigner({}),
+  });
+
+  await expectRefusal(exportStudy(context), 'media.notConfigured');
+
+  expect(readDocuments).not.toHaveBeenCalled();
 });

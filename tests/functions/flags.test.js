@@ -1,22 +1,25 @@
 import { addDays } from '@bendwell/domain/time';
 
-import { createCountingDatabase } from '../../dev/benchmark/counting-database';
+import { createCountingDatabase } from '../../dev/benchmark/export/counting-database';
 import { flagMissedDiaries } from '../../functions/src/flags/flag-missed-diaries';
 import { markPainReviewed } from '../../functions/src/flags/mark-pain-reviewed';
 import { summarizeDiary } from '../../functions/src/flags/summarize-diary';
 import { createStudy } from '../support/create-study';
 import { expectRefusal } from '../support/server-helpers';
+import { writeCareTeam } from '../support/write-care-team';
 
 const [FRIDAY, SATURDAY, SUNDAY] = ['2026-01-09', '2026-01-10', '2026-01-11'];
 const ENROLMENT = { enrolledAt: Date.parse('2026-01-01'), surgeryDate: '2026-01-05', timeZone: 'America/Los_Angeles' };
 const SUNDAY_EVENING = Date.parse('2026-01-11T20:00-08:00');
 
-const { close, createCareTeam, database, getContext } = createStudy();
+const { close, database, getContext } = createStudy();
 let team;
 
 beforeEach(async () => {
-  team = await createCareTeam({ ...ENROLMENT, admin: team?.admin, provider: team?.provider });
+  team = await writeCareTeam(database, ENROLMENT);
 });
+// The missed-diary schedule reads every active patient.
+afterEach(() => database.deleteDocument(`patients/${team.patientId}`));
 afterAll(close);
 
 const writeEntry = (date, pain) =>

@@ -6,6 +6,7 @@ import { getObjectSize, putObject } from '../../functions/src/media/object-store
 import { importResources } from '../../scripts/content/import-resources';
 import { createStudy } from '../support/create-study';
 import { expectRefusal, readAuditEvents } from '../support/server-helpers';
+import { writeCareTeam } from '../support/write-care-team';
 
 const EXERCISE = {
   name: 'Bridges',
@@ -48,7 +49,7 @@ async function storeFile(key) {
 }
 
 beforeAll(async () => {
-  team = await study.createCareTeam();
+  team = await writeCareTeam(database);
 });
 beforeEach(() => {
   id = randomUUID();

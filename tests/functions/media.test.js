@@ -200,3 +200,24 @@ it('names the object store settings that are missing', async () => {
     details: { reason: 'media.notConfigured', missingSettings: 'MEDIA_BUCKET_URL, MEDIA_SECRET_ACCESS_KEY' },
   });
 });
+
+it('names a bucket URL that has no scheme', async () => {
+  const signer = createS3UrlSigner({
+    MEDIA_BUCKET_URL: 'media.example.test:9000/bendwell',
+    MEDIA_REGION: 'us-east-1',
+    MEDIA_ACCESS_KEY_ID: 'key',
+    MEDIA_SECRET_ACCESS_KEY: 'secret',
+  });
+
+  await expect(signer.signUrl({ method: 'GET', key: EXERCISE_KEY, lifetimeSec: 60 })).rejects.toMatchObject({
+    details: { missingSettings: 'MEDIA_BUCKET_URL' },
+  });
+});
+
+it('does not report a file as absent when the store fails', async () => {
+  jest.spyOn(globalThis, 'fetch').mockResolvedValueOnce(new Response(null, { status: 503 }));
+
+  await expect(getObjectSize(urlSigner, EXERCISE_KEY)).rejects.toMatchObject({
+    details: { reason: 'media.storeUnavailable' },
+  });
+});

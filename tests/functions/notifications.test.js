@@ -7,12 +7,13 @@ import { pushNotification } from '../../functions/src/notifications/push-notific
 import { createStudy } from '../support/create-study';
 import { registerTestDevice } from '../support/register-test-device';
 import { expectRefusal } from '../support/server-helpers';
+import { writeCareTeam } from '../support/write-care-team';
 
-const { close, createCareTeam, database, getContext, messaging } = createStudy();
+const { close, database, getContext, messaging } = createStudy();
 let team;
 
 beforeEach(async () => {
-  team = await createCareTeam({ admin: team?.admin, provider: team?.provider });
+  team = await writeCareTeam(database);
 });
 afterEach(() => jest.restoreAllMocks());
 afterAll(close);
@@ -107,7 +108,11 @@ describe('removeRevokedDevices', () => {
 
 describe('a new message', () => {
   it('is pushed to every device of the other members', async () => {
-    const phones = await Promise.all([team.family, team.family, team.provider].map((user) => registerPhone(user)));
+    const phones = [
+      await registerPhone(team.family),
+      await registerPhone(team.family),
+      await registerPhone(team.provider),
+    ];
 
     await sendMessage(team.patient);
 
@@ -125,6 +130,12 @@ describe('a new message', () => {
     await sendMessage(team.patient);
 
     expect(await phone.readPushes()).toEqual([]);
+  });
+
+  it('raises no error for an erased patient, so that its event is not retried', async () => {
+    await database.deleteDocument(`patients/${team.patientId}`);
+
+    await expect(sendMessage(team.patient)).resolves.toBeUndefined();
   });
 
   it('is pushed without its body or any name', async () => {

@@ -11,11 +11,12 @@ import { readEmulatorPassword } from '../support/server-helpers';
 let projectId;
 let study;
 
-beforeEach(() => {
+function openEmptyStudy() {
   projectId = `demo-${randomUUID().slice(0, 8)}`;
   study = createStudy(projectId);
-});
-afterEach(() => study.close());
+}
+
+const runImport = (overrides) => importContent(study.getContext(null, overrides), 'content');
 
 const readCollection = (collection) => study.database.readDocuments({ collection });
 
@@ -25,6 +26,9 @@ describe('create-first-admin', () => {
 
   const requestAdmin = (email) =>
     createFirstAdmin(study.getContext(), { userId: randomUUID(), displayName: 'Tom Okafor', jobTitle: 'Nurse', email });
+
+  beforeEach(openEmptyStudy);
+  afterEach(() => study.close());
 
   test('prints the temporary password of a new admin', async () => {
     const { stdout } = await runScript(
@@ -71,11 +75,11 @@ describe('create-first-admin', () => {
 });
 
 describe('import-content', () => {
-  const runImport = (overrides) => importContent(study.getContext(null, overrides), 'content');
+  beforeAll(openEmptyStudy);
+  beforeAll(() => runImport());
+  afterAll(() => study.close());
 
   test('stores a clip and a poster for each of the eight exercises', async () => {
-    await runImport();
-
     const keys = (await readCollection('exercises')).flatMap(({ posterKey, videoKey }) => [posterKey, videoKey]);
     const sizes = await Promise.all(keys.map((key) => getObjectSize(study.urlSigner, key)));
 
@@ -83,8 +87,6 @@ describe('import-content', () => {
   });
 
   test('stores templates that use only imported exercises', async () => {
-    await runImport();
-
     const templateItems = (await readCollection('planTemplates')).flatMap((template) => template.items);
     const exerciseIds = (await readCollection('exercises')).map((exercise) => exercise.id);
 
@@ -92,12 +94,16 @@ describe('import-content', () => {
   });
 
   test("repeated, keeps the study team's edits", async () => {
-    await runImport();
     await study.database.updateDocument('exercises/heel-slides', { name: 'Heel glides' });
 
     expect(await runImport()).toMatchObject({ exercises: 0, planTemplates: 0 });
     expect(await study.database.readDocument('exercises/heel-slides')).toMatchObject({ name: 'Heel glides' });
   });
+});
+
+describe('import-content without an object store', () => {
+  beforeEach(openEmptyStudy);
+  afterEach(() => study.close());
 
   test('stores no exercise whose clip failed to upload', async () => {
     const urlSigner = { signUrl: () => Promise.reject(new Error('No object store')) };

@@ -25,6 +25,12 @@ test('a temporary password replaces the old one, and must be changed', async () 
   expect(await database.readDocument(`users/${user.id}`)).toMatchObject({ mustChangePassword: true });
 });
 
+test('a temporary password revokes the sessions from before that second', async () => {
+  await issueTemporaryPassword(getContext(admin, { now: 5999 }), { userId: user.id });
+
+  expect(await database.readDocument(`users/${user.id}`)).toMatchObject({ sessionsRevokedAt: 5000 });
+});
+
 test('a temporary password is audited without its value', async () => {
   const events = await readAuditEvents(database, 'temporaryPasswordIssued', user.id);
 

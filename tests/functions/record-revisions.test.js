@@ -1,6 +1,7 @@
 import { auditDiaryEdit, auditReadingDiscard } from '../../functions/src/audit/record-revisions';
 import { createStudy } from '../support/create-study';
 import { readAuditEvents } from '../support/server-helpers';
+import { writeCareTeam } from '../support/write-care-team';
 
 const ENTRY = {
   id: '2026-03-01',
@@ -16,11 +17,11 @@ const EDITED_ENTRY = { ...ENTRY, pain: 3, updatedAt: 2000, syncedAt: 2500 };
 const READING = { id: 'r1', angleDeg: 90, discardedAt: null, updatedAt: 1000, syncedAt: 1500 };
 const DISCARDED_READING = { ...READING, discardedAt: 2000, updatedAt: 2000, syncedAt: 2500 };
 
-const { close, createCareTeam, database } = createStudy();
+const { close, database } = createStudy();
 let team;
 
 beforeEach(async () => {
-  team = await createCareTeam({ admin: team?.admin, provider: team?.provider });
+  team = await writeCareTeam(database);
 });
 afterAll(close);
 

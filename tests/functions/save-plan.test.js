@@ -3,13 +3,14 @@ import { randomUUID } from 'node:crypto';
 import { savePlan } from '../../functions/src/plans/save-plan';
 import { createStudy } from '../support/create-study';
 import { expectRefusal } from '../support/server-helpers';
+import { writeCareTeam } from '../support/write-care-team';
 
-const { close, createCareTeam, createExercise, database, getContext } = createStudy();
+const { close, createExercise, database, getContext } = createStudy();
 let item;
 let team;
 
 beforeEach(async () => {
-  team = await createCareTeam({ admin: team?.admin, provider: team?.provider });
+  team = await writeCareTeam(database);
   item = {
     exerciseId: (await createExercise({ name: 'Quad sets' })).id,
     sets: 2,

@@ -3,7 +3,7 @@ import { MINUTE_MS } from '@bendwell/domain/time';
 import { assertFails } from '@firebase/rules-unit-testing';
 import { randomUUID } from 'node:crypto';
 
-import { createOpenConsultationsQuery } from '../../src/api/consultations-api';
+import { createClosedConsultationsQuery, createOpenConsultationsQuery } from '../../src/api/consultations-api';
 import { createInboxQuery, createPresenceQuery } from '../../src/api/signaling-api';
 import {
   getClient,
@@ -43,8 +43,11 @@ test('only members read a consultation', async () => {
   expect(await listAllowedCallers((client) => client.get(CALL_PATH))).toEqual(MEMBERS);
 });
 
-test("only that user lists a user's consultations", async () => {
-  expect(await listAllowedCallers((client) => client.list(createOpenConsultationsQuery('family')))).toEqual(['family']);
+test.each([
+  ['open', createOpenConsultationsQuery('family')],
+  ['closed', createClosedConsultationsQuery({ limit: 10, patientId: 'p1', userId: 'family' })],
+])("only that user lists a user's %s consultations", async (description, query) => {
+  expect(await listAllowedCallers((client) => client.list(query))).toEqual(['family']);
 });
 
 test.each([

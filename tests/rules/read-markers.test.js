@@ -70,6 +70,10 @@ describe.each([
   });
 });
 
+test("only members list a thread's cursors", async () => {
+  expect(await listAllowedCallers((client) => client.list({ collection: 'patients/p1/readCursors' }))).toEqual(MEMBERS);
+});
+
 test("only their owner lists a user's cursors across threads", async () => {
   const query = { collectionGroup: 'readCursors', where: [['userId', '==', 'provider']] };
 

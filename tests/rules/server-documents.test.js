@@ -133,3 +133,9 @@ describe('with an ID token from before the change', () => {
     await assertFails(getClient('admin').list({ collection: 'users' }));
   });
 });
+
+test('a sign-in in the second of a new temporary password has access', async () => {
+  await writeAsServer('users/patient', { role: 'patient', isActive: true, sessionsRevokedAt: 0 });
+
+  await assertSucceeds(getClient('patient').get('patients/p1'));
+});

@@ -10,6 +10,7 @@ import { issueCredentials } from '../../functions/src/accounts/credentials';
 import { enrolPatient } from '../../functions/src/participants/enrol-patient';
 import { linkFamilyMember } from '../../functions/src/participants/link-family-member';
 import { savePlan } from '../../functions/src/plans/save-plan';
+import { createIndexCheckingDatabase } from './require-index';
 
 const DEFAULT_PRESCRIPTION = { sets: 3, reps: 10, holdSec: 5, timesPerDay: 2 };
 
@@ -38,7 +39,8 @@ export function buildEnrolment(fields) {
  */
 export function createStudy(projectId = `demo-${randomUUID().slice(0, 8)}`) {
   const app = initializeApp({ projectId }, randomUUID());
-  const dependencies = createDevDependencies(app);
+  const devDependencies = createDevDependencies(app);
+  const dependencies = { ...devDependencies, database: createIndexCheckingDatabase(devDependencies.database) };
   const { auth, database } = dependencies;
 
   /** Returns a handler's context for a call by `user`. */

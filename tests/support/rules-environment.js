@@ -1,12 +1,20 @@
 import { encodeFields } from '@bendwell/domain/documents';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
-import * as sdk from 'firebase/firestore';
+import { deleteApp, getApps, initializeApp } from 'firebase/app';
+import * as sdk from 'firebase/firestore/lite';
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
 import { buildQuery } from '../../src/api/build-query';
 
-const createUser = (role, fields) => ({ role, displayName: `A ${role}`, isActive: true, isAdmin: false, ...fields });
+const createUser = (role, fields) => ({
+  role,
+  displayName: `A ${role}`,
+  isActive: true,
+  isAdmin: false,
+  sessionsRevokedAt: null,
+  ...fields,
+});
 
 // A caller's uid is its key here.
 const USERS = {
@@ -19,6 +27,8 @@ const USERS = {
   admin: createUser('provider', { isAdmin: true }),
   deactivatedProvider: createUser('provider', { isActive: false, isAdmin: true }),
   providerWithoutClaim: createUser('provider'),
+  // A mock token's sign-in time is 0.
+  revokedProvider: createUser('provider', { isAdmin: true, sessionsRevokedAt: 1000 }),
 };
 const CLAIMS = {
   ...Object.fromEntries(Object.entries(USERS).map(([userId, { role }]) => [userId, { role }])),
@@ -35,28 +45,26 @@ export const ENROLLED_USERS = [...MEMBERS, 'otherPatient', 'otherFamily', 'unass
 export const PATIENT = {
   userId: 'patient',
   familyUserIds: ['family', 'deletedFamily'],
-  providerUserIds: ['provider', 'deactivatedProvider', 'providerWithoutClaim'],
+  providerUserIds: ['provider', 'deactivatedProvider', 'providerWithoutClaim', 'revokedProvider'],
   status: 'active',
   statusChangedAt: 0,
 };
 export const SERVER_TIME = sdk.serverTimestamp();
 
 let environment;
+let serverFirestore;
 const firestoreByCaller = {};
 
 const createClient = (firestore) => ({
-  get: (path) => sdk.getDocFromServer(sdk.doc(firestore, path)),
-  list: (query) => sdk.getDocsFromServer(buildQuery(sdk, firestore, query)),
+  get: (path) => sdk.getDoc(sdk.doc(firestore, path)),
+  list: (query) => sdk.getDocs(buildQuery(sdk, firestore, query)),
   set: (path, fields) => sdk.setDoc(sdk.doc(firestore, path), encodeFields(fields)),
   delete: (path) => sdk.deleteDoc(sdk.doc(firestore, path)),
 });
 
 export const getClient = (caller) => createClient(firestoreByCaller[caller]);
 
-const runAsServer = (operation) =>
-  environment.withSecurityRulesDisabled((context) => operation(createClient(context.firestore())));
-
-export const writeAsServer = (path, fields) => runAsServer((server) => server.set(path, fields));
+export const writeAsServer = (path, fields) => createClient(serverFirestore).set(path, fields);
 
 async function isAllowed(request) {
   try {
@@ -81,7 +89,7 @@ export async function listAllowedCallers(operation) {
 /** Returns the callers who can write buildFields(caller) over storedFields, or create it when those are absent. */
 export async function listAllowedWriters(path, buildFields, storedFields) {
   const resetDocument = () =>
-    runAsServer((server) => (storedFields ? server.set(path, storedFields) : server.delete(path)));
+    storedFields ? writeAsServer(path, storedFields) : createClient(serverFirestore).delete(path);
   const allowedCallers = [];
 
   await resetDocument();
@@ -96,10 +104,20 @@ export async function listAllowedWriters(path, buildFields, storedFields) {
   return allowedCallers;
 }
 
+// The app's requests use the lite SDK too. The full SDK would open a new stream after each denied write.
+function connectFirestore(mockUserToken) {
+  const { emulators, projectId } = environment;
+  const firestore = sdk.getFirestore(initializeApp({ projectId }, randomUUID()));
+
+  sdk.connectFirestoreEmulator(firestore, emulators.firestore.host, emulators.firestore.port, { mockUserToken });
+
+  return firestore;
+}
+
 /** Gives the test file a project of its own. Each test starts with USERS, and PATIENT at patients/p1. */
 export function setUpRulesEnvironment() {
   beforeAll(async () => {
-    // The SDK logs every denied write.
+    // The SDK logs every denied request.
     sdk.setLogLevel('silent');
     environment = await initializeTestEnvironment({
       projectId: `demo-${randomUUID().slice(0, 8)}`,
@@ -107,21 +125,23 @@ export function setUpRulesEnvironment() {
     });
 
     for (const [caller, claims] of Object.entries(CLAIMS)) {
-      firestoreByCaller[caller] = environment.authenticatedContext(caller, claims).firestore();
+      firestoreByCaller[caller] = connectFirestore({ ...claims, sub: caller });
     }
 
-    firestoreByCaller.signedOut = environment.unauthenticatedContext().firestore();
+    firestoreByCaller.signedOut = connectFirestore();
+    // The emulator applies no rules to this token.
+    serverFirestore = connectFirestore('owner');
   });
 
   beforeEach(async () => {
+    const batch = sdk.writeBatch(serverFirestore);
+    const addDocument = (path, fields) => batch.set(sdk.doc(serverFirestore, path), encodeFields(fields));
+
+    addDocument('patients/p1', PATIENT);
+    Object.entries(USERS).forEach(([userId, user]) => addDocument(`users/${userId}`, user));
     await environment.clearFirestore();
-    await runAsServer((server) =>
-      Promise.all([
-        server.set('patients/p1', PATIENT),
-        ...Object.entries(USERS).map(([userId, user]) => server.set(`users/${userId}`, user)),
-      ]),
-    );
+    await batch.commit();
   });
 
-  afterAll(() => environment.cleanup());
+  afterAll(() => Promise.all([environment.cleanup(), ...getApps().map(deleteApp)]));
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { createTextSchema, idSchema } from './schemas.js';
+import { createLineSchema, createTextSchema, idSchema } from './schemas.js';
 
 export const PASSWORD_LENGTH_RANGE = { min: 8, max: 128 };
 const MAX_EMAIL_LENGTH = 254;
@@ -16,9 +16,9 @@ export const changePasswordSchema = z.object({
   newPassword: z.string().min(PASSWORD_LENGTH_RANGE.min).max(PASSWORD_LENGTH_RANGE.max),
 });
 
-export const accountDetailsSchema = z.object({ displayName: createTextSchema(MAX_NAME_LENGTH), email: emailSchema });
+export const accountDetailsSchema = z.object({ displayName: createLineSchema(MAX_NAME_LENGTH), email: emailSchema });
 
-export const providerDetailsSchema = accountDetailsSchema.extend({ jobTitle: createTextSchema(MAX_NAME_LENGTH) });
+const providerDetailsSchema = accountDetailsSchema.extend({ jobTitle: createLineSchema(MAX_NAME_LENGTH) });
 
 /** The app generates userId once for each form, so that a retry creates nothing twice. */
 export const addProviderSchema = providerDetailsSchema.extend({ userId: idSchema });

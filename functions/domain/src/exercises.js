@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { createFileKeySchema, createLineSchema, videoDurationSchema } from './library.js';
+import { createFileKeySchema, videoDurationSchema } from './library.js';
 import { prescriptionSchema } from './plans.js';
-import { createTextSchema, idSchema } from './schemas.js';
+import { createLineSchema, createTextSchema, idSchema } from './schemas.js';
 
 const MAX_NAME_LENGTH = 60;
 const MAX_INSTRUCTIONS_LENGTH = 1500;

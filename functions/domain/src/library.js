@@ -3,14 +3,6 @@ import { z } from 'zod';
 import { mediaKeySchema, parseMediaKey } from './media.js';
 import { idSchema } from './schemas.js';
 
-/** Runs of white space parse to one space. */
-export const createLineSchema = (maxLength) =>
-  z
-    .string()
-    .overwrite((text) => text.trim().replace(/\s+/g, ' '))
-    .min(1)
-    .max(maxLength);
-
 /** Null, or the key of a file of one of `kinds`. */
 export const createFileKeySchema = (kinds) =>
   mediaKeySchema

@@ -5,7 +5,7 @@ import { KNEES } from './patients.js';
 import { createTextSchema, dateSchema, idSchema } from './schemas.js';
 import { timeZoneSchema } from './study-settings.js';
 
-export const PATIENT_STATUSES = ['active', 'withdrawn', 'completed'];
+const PATIENT_STATUSES = ['active', 'withdrawn', 'completed'];
 const MAX_STUDY_ID_LENGTH = 32;
 const MAX_PROVIDER_COUNT = 10;
 const STUDY_ID_PATTERN = /^[A-Z0-9][A-Z0-9_-]*$/;
@@ -14,13 +14,13 @@ const studyIdSchema = createTextSchema(MAX_STUDY_ID_LENGTH)
   .toUpperCase()
   .refine((studyId) => STUDY_ID_PATTERN.test(studyId), { params: { reason: 'admin.invalidStudyId' } });
 
-export const providerUserIdsSchema = z
+const providerUserIdsSchema = z
   .array(idSchema)
   .max(MAX_PROVIDER_COUNT)
   .refine((userIds) => userIds.length > 0, { params: { reason: 'admin.providerRequired' } })
   .transform((userIds) => [...new Set(userIds)]);
 
-export const patientDetailsSchema = accountDetailsSchema.extend({
+const patientDetailsSchema = accountDetailsSchema.extend({
   studyId: studyIdSchema,
   surgeryDate: dateSchema,
   knee: z.enum(KNEES),
@@ -43,5 +43,7 @@ export const assignProvidersSchema = patientChangeSchema.extend({ providerUserId
 export const setPatientStatusSchema = patientChangeSchema.extend({ status: z.enum(PATIENT_STATUSES) });
 
 export const linkFamilyMemberSchema = accountDetailsSchema.extend({ patientId: idSchema, userId: idSchema });
+
+export const updateFamilyMemberSchema = accountDetailsSchema.extend({ userId: idSchema, reason: reasonSchema });
 
 export const unlinkFamilyMemberSchema = patientChangeSchema.extend({ userId: idSchema });

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { createFileKeySchema, createLineSchema, isVideoKey, videoDurationSchema } from './library.js';
-import { createOptionalTextSchema, idSchema } from './schemas.js';
+import { createFileKeySchema, isVideoKey, videoDurationSchema } from './library.js';
+import { createLineSchema, createOptionalTextSchema, idSchema } from './schemas.js';
 
 const MAX_TITLE_LENGTH = 100;
 const MAX_TOPIC_LENGTH = 30;

@@ -12,6 +12,14 @@ export const createIntegerSchema = ({ min, max }) => z.int().min(min).max(max);
 
 export const createTextSchema = (maxLength) => z.string().trim().min(1).max(maxLength);
 
+/** Runs of white space parse to one space. */
+export const createLineSchema = (maxLength) =>
+  z
+    .string()
+    .overwrite((text) => text.trim().replace(/\s+/g, ' '))
+    .min(1)
+    .max(maxLength);
+
 /** Blank or absent text parses to null. */
 export const createOptionalTextSchema = (maxLength) =>
   z

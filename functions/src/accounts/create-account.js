@@ -9,13 +9,17 @@ const getCreationEventId = (userId) => `account-${userId}`;
 export const createIdRefusal = (id) =>
   createRefusal('already-exists', `Id ${id} was used by a different request.`, 'admin.alreadyCreated');
 
-const buildUser = ({ displayName, email, isAdmin = false, jobTitle = null, patientId = null, role, userId }, now) => ({
+export const buildUser = (
+  { displayName, email, isAdmin = false, jobTitle = null, patientId = null, role, userId },
+  now,
+) => ({
   id: userId,
   authSubject: userId,
   role,
   isAdmin,
   isActive: true,
   mustChangePassword: true,
+  sessionsRevokedAt: null,
   displayName,
   email,
   jobTitle,

@@ -1,4 +1,5 @@
 import { issueTemporaryPasswordSchema } from '@bendwell/domain/accounts';
+import { SECOND_MS } from '@bendwell/domain/time';
 
 import { writeAuditEvent } from '../audit/write-audit-event.js';
 import { requireAdmin } from '../shared/authorization.js';
@@ -7,7 +8,7 @@ import { createRefusal } from '../shared/refusals.js';
 import { requireDocument } from '../shared/require-document.js';
 import { issueCredentials } from './credentials.js';
 
-/** Returns { temporaryPassword }. It also completes an account whose creation was interrupted. */
+/** Ends the user's sessions, and returns { temporaryPassword }. It also completes an interrupted account creation. */
 export async function issueTemporaryPassword({ auth, callerId, database, now }, input) {
   const { userId } = parseInput(issueTemporaryPasswordSchema, input);
 
@@ -28,6 +29,8 @@ export async function issueTemporaryPassword({ auth, callerId, database, now }, 
   const credentials = await issueCredentials(auth, user);
 
   await auth.revokeRefreshTokens(userId);
+  // This comes last, so that a denied phone fails to refresh its token and signs out. auth_time is in whole seconds.
+  await database.updateDocument(`users/${userId}`, { sessionsRevokedAt: now - (now % SECOND_MS) });
 
   return credentials;
 }

@@ -3,28 +3,32 @@ import { SECOND_MS } from '@bendwell/domain/time';
 import { createHmac } from 'node:crypto';
 
 import { parseInput } from '../shared/parse-input.js';
-import { createRefusal } from '../shared/refusals.js';
+import { requireSettings } from '../shared/require-settings.js';
 import { createNotOpenRefusal, requireCallMember } from './call-guards.js';
 
 // A malformed address would make RTCPeerConnection throw on the phone.
 const ICE_URL_PATTERN = /^(stun:[\w.-]+(:\d+)?|turns?:[\w.-]+(:\d+)?(\?transport=(udp|tcp))?)$/;
 
-/** Follows the TURN REST API scheme, which coturn calls use-auth-secret: the username starts with its expiry. */
-function buildIceServer({ TURN_SECRET, TURN_URLS = '' }, { expiresAt, userId }) {
+function parseTurnSettings({ TURN_SECRET: secret, TURN_URLS = '' }) {
   const urls = TURN_URLS.toLowerCase().match(/[^\s,]+/g);
 
-  if (!TURN_SECRET || !urls?.every((url) => ICE_URL_PATTERN.test(url))) {
-    const message = 'TURN_SECRET must be set, and TURN_URLS must list addresses such as turn:turn.example.org:3478.';
+  requireSettings('calls.notConfigured', {
+    TURN_URLS: urls?.every((url) => ICE_URL_PATTERN.test(url)),
+    TURN_SECRET: secret,
+  });
 
-    throw createRefusal('failed-precondition', message, 'calls.notConfigured');
-  }
+  return { secret, urls };
+}
 
+/** Follows the TURN REST API scheme, which coturn calls use-auth-secret: the username starts with its expiry. */
+function buildIceServer(turnSettings, { expiresAt, userId }) {
+  const { secret, urls } = parseTurnSettings(turnSettings);
   const username = `${Math.ceil(expiresAt / SECOND_MS)}:${userId}`;
 
   return {
     urls,
     username,
-    credential: createHmac('sha1', TURN_SECRET).update(username).digest('base64'),
+    credential: createHmac('sha1', secret).update(username).digest('base64'),
   };
 }
 

@@ -3,7 +3,7 @@ import { DAY_MS, HOUR_MS } from '@bendwell/domain/time';
 import { randomUUID } from 'node:crypto';
 
 import { writeAuditEvent } from '../audit/write-audit-event.js';
-import { putObject, removeObject } from '../media/object-store.js';
+import { getObjectSize, putObject, removeObject } from '../media/object-store.js';
 import { requireAdmin } from '../shared/authorization.js';
 import { buildArchive } from './build-archive.js';
 
@@ -17,19 +17,20 @@ const getExportKey = (userId, eventId) =>
 /** Stores the zip where only the caller can download it. Returns { key, patientCount }. */
 export async function exportStudy({ callerId, database, now, urlSigner }) {
   const actor = await requireAdmin(database, callerId);
-  const patients = await database.readDocuments({ collection: 'patients', orderBy: [['studyId', 'asc']] });
-  const patientCount = patients.length;
   const id = randomUUID();
   const key = getExportKey(callerId, id);
 
-  await putObject(urlSigner, key, await buildArchive(database, patients));
-  await writeAuditEvent(database, {
-    id,
-    action: ACTION,
-    actor,
-    changes: { newValues: { patientCount } },
-    createdAt: now,
-  });
+  // An unconfigured or unreachable store fails here, before the whole study has been read.
+  await getObjectSize(urlSigner, key);
+
+  const patients = await database.readDocuments({ collection: 'patients', orderBy: [['studyId', 'asc']] });
+  const patientCount = patients.length;
+  const archive = await buildArchive(database, patients);
+  const changes = { newValues: { patientCount } };
+
+  // The event comes first, because removeExpiredExports finds each stored zip through its event.
+  await writeAuditEvent(database, { id, action: ACTION, actor, changes, createdAt: now });
+  await putObject(urlSigner, key, archive);
 
   return { key, patientCount };
 }

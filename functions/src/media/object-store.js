@@ -5,6 +5,8 @@ import { createRefusal } from '../shared/refusals.js';
 const URL_LIFETIME_SEC = 60;
 const REQUEST_TIMEOUT_MS = 15_000;
 const PUT_TIMEOUT_MS = 120_000;
+// A store answers 403 for an absent object when the access key may not list the bucket.
+const ABSENT_OBJECT_STATUSES = [403, 404];
 
 const createStoreError = (message) => createRefusal('unavailable', message, 'media.storeUnavailable');
 
@@ -45,5 +47,11 @@ export async function removeObject(urlSigner, key) {
 export async function getObjectSize(urlSigner, key) {
   const response = await sendRequest(urlSigner, { method: 'HEAD', key });
 
-  return response.ok ? Number(response.headers.get('Content-Length')) : null;
+  if (ABSENT_OBJECT_STATUSES.includes(response.status)) {
+    return null;
+  }
+
+  requireSuccess(response);
+
+  return Number(response.headers.get('Content-Length'));
 }

@@ -1,24 +1,23 @@
 import { AwsV4Signer } from 'aws4fetch';
+import { z } from 'zod';
 
-import { createRefusal } from '../shared/refusals.js';
+import { requireSettings } from '../shared/require-settings.js';
 
-const REQUIRED_SETTINGS = ['MEDIA_BUCKET_URL', 'MEDIA_REGION', 'MEDIA_ACCESS_KEY_ID', 'MEDIA_SECRET_ACCESS_KEY'];
+const bucketUrlSchema = z.url({ protocol: /^https?$/ });
 
-function requireSettings(settings) {
-  const missingSettings = REQUIRED_SETTINGS.filter((name) => !settings[name]).join(', ');
-
-  if (missingSettings) {
-    const message = `Object store settings are missing: ${missingSettings}.`;
-
-    throw createRefusal('failed-precondition', message, 'media.notConfigured', { missingSettings });
-  }
-}
+const requireStoreSettings = ({ MEDIA_ACCESS_KEY_ID, MEDIA_BUCKET_URL, MEDIA_REGION, MEDIA_SECRET_ACCESS_KEY }) =>
+  requireSettings('media.notConfigured', {
+    MEDIA_BUCKET_URL: bucketUrlSchema.safeParse(MEDIA_BUCKET_URL).success,
+    MEDIA_REGION,
+    MEDIA_ACCESS_KEY_ID,
+    MEDIA_SECRET_ACCESS_KEY,
+  });
 
 /** Signs URLs for an S3-protocol bucket. Settings are checked at each use, so the functions deploy without them. */
 export const createS3UrlSigner = (settings) => ({
   /** The store accepts the URL only with this method and these header values. */
   async signUrl({ method, key, headers, lifetimeSec }) {
-    requireSettings(settings);
+    requireStoreSettings(settings);
 
     const signer = new AwsV4Signer({
       accessKeyId: settings.MEDIA_ACCESS_KEY_ID,

@@ -6,7 +6,22 @@ import { parseInput } from '../shared/parse-input.js';
 import { buildMemberFields, readActiveProviders } from './members.js';
 import { requireAvailableStudyId } from './study-ids.js';
 
-async function addPatient(transaction, user, { knee, patientId, providerUserIds, studyId, surgeryDate, timeZone }) {
+export const buildPatient = ({ knee, studyId, surgeryDate, timeZone }, user, otherMembers) => ({
+  userId: user.id,
+  displayName: user.displayName,
+  studyId,
+  surgeryDate,
+  knee,
+  timeZone,
+  status: 'active',
+  statusChangedAt: user.createdAt,
+  enrolledAt: user.createdAt,
+  ...buildMemberFields([user, ...otherMembers]),
+});
+
+async function addPatient(transaction, user, enrolment) {
+  const { patientId, providerUserIds, studyId } = enrolment;
+
   if (await transaction.readDocument(`patients/${patientId}`)) {
     throw createIdRefusal(patientId);
   }
@@ -17,18 +32,7 @@ async function addPatient(transaction, user, { knee, patientId, providerUserIds,
 
   transaction.writeDocument(`studyIds/${studyId}`, { patientId });
   transaction.writeDocument(`patientSummaries/${patientId}`, buildEmptySummary(providerUserIds));
-  transaction.writeDocument(`patients/${patientId}`, {
-    userId: user.id,
-    displayName: user.displayName,
-    studyId,
-    surgeryDate,
-    knee,
-    timeZone,
-    status: 'active',
-    statusChangedAt: user.createdAt,
-    enrolledAt: user.createdAt,
-    ...buildMemberFields([user, ...providers]),
-  });
+  transaction.writeDocument(`patients/${patientId}`, buildPatient(enrolment, user, providers));
 }
 
 export async function enrolPatient(context, input) {

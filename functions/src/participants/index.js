@@ -4,6 +4,7 @@ import { enrolPatient } from './enrol-patient.js';
 import { linkFamilyMember } from './link-family-member.js';
 import { setPatientStatus } from './set-patient-status.js';
 import { unlinkFamilyMember } from './unlink-family-member.js';
+import { updateFamilyMember } from './update-family-member.js';
 import { updatePatient } from './update-patient.js';
 
 export const createParticipantFunctions = (dependencies) => ({
@@ -12,5 +13,6 @@ export const createParticipantFunctions = (dependencies) => ({
   linkFamilyMember: createCallable(dependencies, linkFamilyMember),
   setPatientStatus: createCallable(dependencies, setPatientStatus),
   unlinkFamilyMember: createCallable(dependencies, unlinkFamilyMember),
+  updateFamilyMember: createCallable(dependencies, updateFamilyMember),
   updatePatient: createCallable(dependencies, updatePatient),
 });

@@ -3,6 +3,8 @@ import { getMemberUserIds } from '@bendwell/domain/patients';
 import { createRefusal } from '../shared/refusals.js';
 import { buildCancellation, isConsultationOpen } from './consultations.js';
 
+const ID_LIST_FIELDS_BY_ROLE = { family: 'familyUserIds', provider: 'providerUserIds' };
+
 export const listMembers = (patient) => getMemberUserIds(patient).map((id) => ({ ...patient.membersByUserId[id], id }));
 
 /** Returns the patient document's copies of its members' ids and names. */
@@ -20,6 +22,10 @@ export function buildMemberFields(members) {
 
 export const replaceMember = (patient, user) =>
   buildMemberFields(listMembers(patient).map((member) => (member.id === user.id ? user : member)));
+
+/** Returns the patients to whom a family member is linked, or a provider is assigned. */
+export const readMemberPatients = (transaction, { id, role }) =>
+  transaction.readDocuments({ collection: 'patients', where: [[ID_LIST_FIELDS_BY_ROLE[role], 'array-contains', id]] });
 
 export const readActiveProviders = (transaction, userIds) =>
   Promise.all(

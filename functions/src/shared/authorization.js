@@ -6,22 +6,21 @@ import { createRefusal } from './refusals.js';
 
 export const createAccessRefusal = (message) => createRefusal('permission-denied', message, 'common.notAllowed');
 
+/** Refuses an ID token from a sign-in that preceded the caller's latest temporary password. */
+export async function requireCurrentSession(reader, callerId, signedInAt) {
+  const caller = await reader.readDocument(`users/${callerId}`);
+
+  if (caller?.sessionsRevokedAt && signedInAt < caller.sessionsRevokedAt) {
+    throw createRefusal('unauthenticated', `The session of user ${callerId} has been revoked.`, 'auth.signInAgain');
+  }
+}
+
 /** Returns the caller's user document. */
 export async function requireActiveUser(reader, callerId) {
   const caller = await reader.readDocument(`users/${callerId}`);
 
   if (!caller?.isActive) {
     throw createAccessRefusal(`User ${callerId} is not enrolled, or is deactivated.`);
-  }
-
-  return caller;
-}
-
-export async function requireProvider(reader, callerId) {
-  const caller = await requireActiveUser(reader, callerId);
-
-  if (caller.role !== 'provider') {
-    throw createAccessRefusal(`User ${callerId} is not a provider.`);
   }
 
   return caller;

@@ -6,14 +6,18 @@ import { onDocumentCreated, onDocumentUpdated, onDocumentWritten } from 'firebas
 import { HttpsError, onCall } from 'firebase-functions/v2/https';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
 
+import { requireCurrentSession } from './authorization.js';
+
 /** The handler's context also has callerId and signedInAt. The handler validates its input and checks the caller. */
 export const createCallable = (dependencies, handler, options = {}) =>
-  onCall(options, ({ auth, data }) => {
+  onCall(options, async ({ auth, data }) => {
     if (!auth) {
       throw new HttpsError('unauthenticated', 'The request has no valid ID token.');
     }
 
     const signedInAt = auth.token.auth_time * SECOND_MS;
+
+    await requireCurrentSession(dependencies.database, auth.uid, signedInAt);
 
     return handler({ ...dependencies, callerId: auth.uid, signedInAt, now: Date.now() }, data);
   });
@@ -26,7 +30,7 @@ const createEventListener = (dependencies, handler, decodeData) => (event) =>
   handler({ ...dependencies, now: Date.now() }, { params: event.params, ...decodeData(event.data) });
 
 // A trigger's handler receives { params, before, after }. Events repeat, arrive out of order, and are retried
-// after an error, so the handler must be idempotent.
+// after an error, so the handler must be idempotent, and must not throw for a document that no longer exists.
 
 export const createCreateTrigger = (dependencies, document, handler) =>
   onDocumentCreated({ document, retry: true }, createEventListener(dependencies, handler, decodeCreation));

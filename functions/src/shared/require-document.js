@@ -11,3 +11,13 @@ export async function requireDocument(reader, path) {
 
   return document;
 }
+
+export async function requireUserWithRole(reader, userId, role) {
+  const user = await reader.readDocument(`users/${userId}`);
+
+  if (user?.role !== role) {
+    throw createNotFoundRefusal(`User ${userId} does not have role ${role}.`);
+  }
+
+  return user;
+}

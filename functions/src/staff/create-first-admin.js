@@ -3,7 +3,7 @@ import { addProviderSchema } from '@bendwell/domain/accounts';
 import { writeNewUser } from '../accounts/create-account.js';
 import { issueCredentials } from '../accounts/credentials.js';
 import { parseInput } from '../shared/parse-input.js';
-import { readAdmins } from './providers.js';
+import { readAdmins } from './admins.js';
 
 /**
  * For an operator, and not a callable. Returns { temporaryPassword }, or null when the study has an admin already.

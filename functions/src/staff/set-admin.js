@@ -5,7 +5,7 @@ import { writeAuditEvent } from '../audit/write-audit-event.js';
 import { readActiveProviders } from '../participants/members.js';
 import { requireAdmin } from '../shared/authorization.js';
 import { parseInput } from '../shared/parse-input.js';
-import { requireOtherAdmin } from './providers.js';
+import { requireOtherAdmin } from './admins.js';
 
 export async function setAdmin({ callerId, database, now }, input) {
   const { isAdmin, reason, userId } = parseInput(setAdminSchema, input);

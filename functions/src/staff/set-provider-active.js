@@ -3,11 +3,12 @@ import { setProviderActiveSchema } from '@bendwell/domain/accounts';
 import { findChanges } from '../audit/changes.js';
 import { getPatientSubject, writeAuditEvent } from '../audit/write-audit-event.js';
 import { readConsultations } from '../participants/consultations.js';
-import { listMembers, writeMembers } from '../participants/members.js';
+import { listMembers, readMemberPatients, writeMembers } from '../participants/members.js';
 import { requireAdmin } from '../shared/authorization.js';
 import { parseInput } from '../shared/parse-input.js';
 import { createRefusal } from '../shared/refusals.js';
-import { readAssignedPatients, readProvider, requireOtherAdmin } from './providers.js';
+import { requireUserWithRole } from '../shared/require-document.js';
+import { requireOtherAdmin } from './admins.js';
 
 function requireOtherProviders(patients, userId) {
   const names = patients
@@ -22,7 +23,7 @@ function requireOtherProviders(patients, userId) {
 }
 
 async function unassignProvider({ actor, now, transaction }, { reason, userId }) {
-  const patients = await readAssignedPatients(transaction, userId);
+  const patients = await readMemberPatients(transaction, { id: userId, role: 'provider' });
 
   requireOtherProviders(patients, userId);
 
@@ -47,7 +48,7 @@ export async function setProviderActive({ callerId, database, now }, input) {
 
   await database.runTransaction(async (transaction) => {
     const actor = await requireAdmin(transaction, callerId);
-    const subject = await readProvider(transaction, userId);
+    const subject = await requireUserWithRole(transaction, userId, 'provider');
 
     if (subject.isActive === isActive) {
       return;
