@@ -20,6 +20,7 @@ export const setAdmin = createCaller('setAdmin');
 export const setPatientStatus = createCaller('setPatientStatus');
 export const setProviderActive = createCaller('setProviderActive');
 export const unlinkFamilyMember = createCaller('unlinkFamilyMember');
+export const updateFamilyMember = createCaller('updateFamilyMember');
 export const updatePatient = createCaller('updatePatient');
 export const updateProvider = createCaller('updateProvider');
 

@@ -4,6 +4,7 @@ import { AccessChangeScreen } from '@/screens/admin/access-change-screen';
 import { AddProviderScreen } from '@/screens/admin/add-provider-screen';
 import { AssignProvidersScreen } from '@/screens/admin/assign-providers-screen';
 import { AuditTrailScreen } from '@/screens/admin/audit-trail-screen';
+import { EditFamilyMemberScreen } from '@/screens/admin/edit-family-member-screen';
 import { EditPatientScreen } from '@/screens/admin/edit-patient-screen';
 import { EditProviderScreen } from '@/screens/admin/edit-provider-screen';
 import { EnrolPatientScreen } from '@/screens/admin/enrol-patient-screen';
@@ -33,6 +34,7 @@ export const ADMIN_SCREENS = (
       <Stack.Screen component={EditPatientScreen} name={ROUTES.editPatient} />
       <Stack.Screen component={AssignProvidersScreen} name={ROUTES.assignProviders} />
       <Stack.Screen component={LinkFamilyMemberScreen} name={ROUTES.linkFamilyMember} />
+      <Stack.Screen component={EditFamilyMemberScreen} name={ROUTES.editFamilyMember} />
       <Stack.Screen component={AddProviderScreen} name={ROUTES.addProvider} />
       <Stack.Screen component={EditProviderScreen} name={ROUTES.editProvider} />
       <Stack.Screen component={AccessChangeScreen} name={ROUTES.accessChange} />

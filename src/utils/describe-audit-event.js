@@ -53,12 +53,13 @@ const FORMATTERS_BY_FIELD = {
   posterKey: formatFile,
 };
 
-/** Returns the event as a sentence: "Tom Okafor enrolled Arthur Penhale". */
-export const describeAuditEvent = ({ action, actorName, newValues, recordId, subjectName }) =>
+/** Returns the event as a sentence: "Tom Okafor enrolled Arthur Penhale". `patient` is the one that it concerns, or null. */
+export const describeAuditEvent = ({ action, actorName, newValues, recordId, subjectName }, patient) =>
   i18n.t([`admin:audit.actions.${action}`, 'admin:audit.unknownAction'], {
     actor: actorName ?? i18n.t('admin:audit.operator'),
     context: newValues.status,
     date: action === 'diaryEntryEdited' ? formatDate(recordId, 'dayMonthYear') : null,
+    patient: patient?.displayName ?? i18n.t('admin:audit.unknownPatient'),
     subject: subjectName,
   });
 

@@ -211,6 +211,21 @@ describe('participants', () => {
     );
   });
 
+  test("a family member's e-mail address is corrected", async () => {
+    const app = await openAdmin(['Participants', 'Margaret Ellison', 'Helen Ellison', 'Correct name or email']);
+
+    await app.enterText('Email address', 'h.ellison@example.test');
+    await app.enterText('Reason', 'Mistyped');
+    await pressTexts(app, 'Save changes');
+
+    await expectCall(app, 'updateFamilyMember', {
+      displayName: 'Helen Ellison',
+      email: 'h.ellison@example.test',
+      reason: 'Mistyped',
+      userId: 'helen',
+    });
+  });
+
   test('a family member is linked to the open patient', async () => {
     const app = await openAdmin(['Participants', 'Margaret Ellison', 'Link a family member']);
 

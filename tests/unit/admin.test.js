@@ -57,9 +57,10 @@ describe('audit events', () => {
       'Joan edited the diary for 17 March 2027',
     ],
     [{ action: 'providerAdded', actorName: null }, 'The system operator added Joan to the staff'],
+    [{ action: 'familyMemberLinked', subjectName: 'Samuel' }, 'Tom linked Samuel as family of Joan'],
     [{ action: 'addedInLaterVersion' }, 'Tom made a change'],
   ])('%j reads "%s"', (fields, expectedText) => {
-    expect(describeAuditEvent({ ...EVENT, ...fields })).toBe(expectedText);
+    expect(describeAuditEvent({ ...EVENT, ...fields }, { displayName: 'Joan' })).toBe(expectedText);
   });
 
   test('a value of false is shown, not treated as absent', () => {
@@ -83,6 +84,17 @@ describe('audit events', () => {
     const event = { previousValues: { videoKey: 'exercises/lunges/clip.mp4' }, newValues: { videoKey: null } };
 
     expect(listAuditChanges(event, {})).toEqual([{ label: 'Video', previousText: 'Earlier file', newText: 'None' }]);
+  });
+
+  test("a patient's page holds their events alone", async () => {
+    const documents = {
+      'auditEvents/first': { patientId: 'joan', createdAt: 1000 },
+      'auditEvents/second': { patientId: 'dennis', createdAt: 2000 },
+    };
+
+    const { events } = await readAuditPage(createStubFirebase({ documents }), { patientId: 'joan' });
+
+    expect(events.map((event) => event.id)).toEqual(['first']);
   });
 
   test('pages neither skip nor repeat events that share an instant', async () => {

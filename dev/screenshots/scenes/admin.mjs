@@ -58,6 +58,30 @@ async function signInToEmptyStudy({ page, signIn }) {
   await signIn('admin');
 }
 
+async function signInWithLongNames({ page, signIn }) {
+  await page.evaluate(() => {
+    const { firebase } = window.bendwell.services;
+    const { subscribeToDocuments } = firebase;
+    const lengthenFields = (fields) => ({
+      ...fields,
+      displayName: `${fields.displayName}-Featherstonehaugh de la Fontaine`,
+      email: `orthopaedic.rehabilitation.${fields.email}`,
+      jobTitle: 'Advanced orthopaedic physiotherapy practitioner',
+      studyId: `NORTHERN-GENERAL-${fields.studyId}`,
+    });
+
+    firebase.subscribeToDocuments = (query, onDocuments, onError) =>
+      subscribeToDocuments(query, (documents) => onDocuments(documents.map(lengthenFields)), onError);
+  });
+  await signIn('admin');
+}
+
+const createLongNameScene = (name, ...controls) => ({
+  name: `${name}-long-names`,
+  login: null,
+  steps: runSteps(signInWithLongNames, openAdmin(...controls)),
+});
+
 export const scenes = [
   { name: 'home', steps: openAdmin() },
   { name: 'home-loading', fault: { kind: 'stall', pattern: '"collection":"users"' }, steps: openAdmin() },
@@ -88,7 +112,9 @@ export const scenes = [
   { name: 'participant-providers', steps: openAdmin(...PARTICIPANT, 'Change providers') },
   { name: 'participant-withdraw', steps: openAdmin(...PARTICIPANT, 'Withdraw from the study') },
   { name: 'family-actions', steps: openAdmin(...PARTICIPANT, 'Helen Ellison') },
+  { name: 'family-edit', steps: openAdmin(...PARTICIPANT, 'Helen Ellison', 'Correct name or email') },
   { name: 'family-link', steps: openAdmin(...PARTICIPANT, 'Link a family member') },
+  { name: 'password-confirmation', steps: openAdmin(...PARTICIPANT, 'New temporary password') },
   {
     name: 'password',
     steps: runSteps(
@@ -112,6 +138,11 @@ export const scenes = [
   { name: 'study-settings', steps: openAdmin('Study settings') },
   { name: 'audit', steps: openAdmin('Audit trail') },
   { name: 'audit-patient', steps: openAdmin('Participants', 'Pauline Webb', 'Audit trail') },
+  { name: 'audit-loading', fault: { kind: 'stall', pattern: 'auditEvents' }, steps: openAdmin('Audit trail') },
+  {
+    name: 'audit-offline',
+    steps: runSteps(openAdmin('Staff', 'Back'), ({ setOnline }) => setOnline(false), pressInOrder('Audit trail')),
+  },
   { name: 'audit-failed', fault: { kind: 'error', pattern: 'auditEvents' }, steps: openAdmin('Audit trail') },
   { name: 'export', steps: openAdmin('Export study data') },
   { name: 'export-building', fault: { kind: 'stall', pattern: 'exportStudy' }, steps: openAdmin(...EXPORT) },
@@ -119,4 +150,8 @@ export const scenes = [
   { name: 'export-ready', steps: runSteps(stubExport(1), openAdmin(...EXPORT)) },
   { name: 'export-failed', fault: { kind: 'error', pattern: 'exportStudy' }, steps: openAdmin(...EXPORT) },
   { name: 'revisions', steps: pressInOrder('Margaret Ellison', ['Diary', 'tab'], /: pain \d+, walked/) },
+  createLongNameScene('participants', 'Participants'),
+  createLongNameScene('participant', ...PARTICIPANT),
+  createLongNameScene('participant-providers', ...PARTICIPANT, 'Change providers'),
+  createLongNameScene('staff', 'Staff'),
 ].map((scene) => ({ login: 'admin', ...scene }));

@@ -1,50 +1,13 @@
-import { useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-
 import { CredentialsScreen } from '@/components/admin/credentials-screen';
-import { Button } from '@/components/button';
-import { Column } from '@/components/layout';
-import { ErrorNotice } from '@/components/notice';
-import { Screen } from '@/components/screen';
-import { ScreenHeader } from '@/components/screen-header';
-import { FieldError } from '@/forms/form-field';
+import { FormScreen } from '@/forms/form-screen';
 
-/** The frame of every admin form. adminForm is the result of useAdminForm, and `children` are the fields. */
-export function AdminFormScreen({ adminForm, children, isDestructive = false, submitLabel, subtitle, title }) {
-  const { t } = useTranslation('admin');
-  const { closeScreen, control, credentials, isSubmitting, submit, submitError } = adminForm;
-  const errorCount = Object.keys(useFormState({ control }).errors).length;
+/** A FormScreen that gives way to the temporary password, if one is issued. adminForm is the result of useAdminForm. */
+export function AdminFormScreen({ adminForm, ...props }) {
+  const { closeScreen, credentials } = adminForm;
 
-  if (credentials) {
-    return <CredentialsScreen credentials={credentials} onDone={closeScreen} />;
-  }
-
-  const footer = (
-    <Column gap="xs">
-      <FieldError label={title} message={errorCount > 0 ? t('form.invalid', { count: errorCount }) : null} />
-      {submitError ? (
-        <ScrollView style={styles.error}>
-          <ErrorNotice error={submitError} />
-        </ScrollView>
-      ) : null}
-      <Button
-        isBusy={isSubmitting}
-        title={submitLabel ?? title}
-        variant={isDestructive ? 'danger' : 'primary'}
-        onPress={submit}
-      />
-    </Column>
-  );
-
-  return (
-    <Screen footer={footer} header={<ScreenHeader leading="close" subtitle={subtitle} title={title} />}>
-      <Column gap="md">{children}</Column>
-    </Screen>
+  return credentials ? (
+    <CredentialsScreen credentials={credentials} onDone={closeScreen} />
+  ) : (
+    <FormScreen validatedForm={adminForm} {...props} />
   );
 }
-
-const styles = StyleSheet.create({
-  // A refusal can list a provider's whole caseload, and the footer does not scroll.
-  error: { maxHeight: 170 },
-});

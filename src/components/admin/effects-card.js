@@ -1,5 +1,4 @@
 import { Card } from '@/components/card';
-import { Icon } from '@/components/icon';
 import { IconTile } from '@/components/icon-tile';
 import { Row } from '@/components/layout';
 import { Text } from '@/components/text';
@@ -15,9 +14,11 @@ export function EffectsCard({ effects, icon, title, tone }) {
         </Text>
       </Row>
       {effects.map((effect) => (
-        <Row key={effect} align="flex-start" gap="xxs">
-          <Icon color="textSecondary" name="circle-small" />
-          <Text>{effect}</Text>
+        <Row key={effect} align="flex-start" gap="xs">
+          <Text aria-hidden color="textSecondary" variant="bodyStrong">
+            •
+          </Text>
+          <Text flex={1}>{effect}</Text>
         </Row>
       ))}
     </Card>

@@ -49,6 +49,11 @@ export function FamilySection({ familyMembers, patient }) {
       </ListCard>
       {selectedMember ? (
         <Sheet title={selectedMember.displayName} onDismiss={() => setSelectedMember(null)}>
+          <MenuRow
+            icon="pencil-outline"
+            title={t('family.correct')}
+            onPress={() => navigateFromSheet(ROUTES.editFamilyMember, { familyMember: selectedMember })}
+          />
           <NewPasswordRow user={selectedMember} onNavigate={navigateFromSheet} />
           <AccessChangeRow
             changeName="unlinkFamilyMember"

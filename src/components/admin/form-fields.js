@@ -93,17 +93,12 @@ export function AssignedProvidersField({ control }) {
   return (
     <FormField errorMessage={fieldState.error?.message} label={t('fields.providerUserIds')}>
       <ListCard>
-        {providers.map(({ displayName, id, isActive, jobTitle }) => (
-          <Checkbox
-            key={id}
-            isChecked={selectedIds.includes(id)}
-            label={displayName}
-            trailing={
-              <Text color="textSecondary" variant="detail">
-                {isActive ? jobTitle : t('chips.deactivated')}
-              </Text>
-            }
-            onChange={(isChecked) => toggleProvider(id, isChecked)}
+        {providers.map((provider) => (
+          <ProviderCheckbox
+            key={provider.id}
+            isChecked={selectedIds.includes(provider.id)}
+            provider={provider}
+            onChange={(isChecked) => toggleProvider(provider.id, isChecked)}
           />
         ))}
       </ListCard>
@@ -115,4 +110,22 @@ export function ReasonField({ control }) {
   const { t } = useTranslation('admin');
 
   return <FormInput control={control} hint={t('hints.reason')} label={t('fields.reason')} multiline name="reason" />;
+}
+
+function ProviderCheckbox({ provider: { displayName, isActive, jobTitle }, ...props }) {
+  const { t } = useTranslation('admin');
+  const detail = isActive ? jobTitle : t('chips.deactivated');
+
+  return (
+    <Checkbox
+      aria-label={`${displayName}, ${detail}`}
+      label={displayName}
+      trailing={
+        <Text color="textSecondary" variant="detail">
+          {detail}
+        </Text>
+      }
+      {...props}
+    />
+  );
 }

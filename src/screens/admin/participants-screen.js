@@ -7,9 +7,10 @@ import { useSelector } from 'react-redux';
 import { PatientStatusChip } from '@/components/admin/roster-chips';
 import { Avatar } from '@/components/avatar';
 import { Button } from '@/components/button';
-import { CardSegment } from '@/components/card-segment';
+import { CardList } from '@/components/card-list';
+import { Row } from '@/components/layout';
 import { ListRow } from '@/components/list-row';
-import { Screen, ScreenList } from '@/components/screen';
+import { Screen } from '@/components/screen';
 import { HeaderAction, ScreenHeader } from '@/components/screen-header';
 import { SearchBox } from '@/components/search-box';
 import { SectionTabs } from '@/components/section-tabs';
@@ -54,22 +55,24 @@ export function ParticipantsScreen({ navigation }) {
     );
   }
 
-  const renderPatient = ({ index, item: patient }) => (
-    <CardSegment isFirst={index === 0} isLast={index === patients.length - 1}>
-      <ListRow
-        leading={<Avatar name={patient.displayName} />}
-        subtitle={isReadOnly(patient) ? patient.studyId : `${patient.studyId} · ${t(`knees.${patient.knee}`)}`}
-        title={patient.displayName}
-        trailing={isReadOnly(patient) ? <PatientStatusChip status={patient.status} /> : null}
-        onPress={() => navigation.navigate(ROUTES.participant, { patientId: patient.id })}
-      >
-        {usersById[patient.userId]?.mustChangePassword ? (
-          <Text color="accentText" variant="detail">
-            {t('chips.temporaryPassword')}
-          </Text>
-        ) : null}
-      </ListRow>
-    </CardSegment>
+  const renderPatient = (patient) => (
+    <ListRow
+      leading={<Avatar name={patient.displayName} />}
+      subtitle={`${patient.studyId} · ${t(`knees.${patient.knee}`)}`}
+      title={patient.displayName}
+      onPress={() => navigation.navigate(ROUTES.participant, { patientId: patient.id })}
+    >
+      {usersById[patient.userId]?.mustChangePassword ? (
+        <Text color="accentText" variant="detail">
+          {t('chips.temporaryPassword')}
+        </Text>
+      ) : null}
+      {isReadOnly(patient) ? (
+        <Row style={styles.status}>
+          <PatientStatusChip status={patient.status} />
+        </Row>
+      ) : null}
+    </ListRow>
   );
 
   const header = (
@@ -93,7 +96,7 @@ export function ParticipantsScreen({ navigation }) {
 
   return (
     <Screen header={header} isScrollable={false}>
-      <ScreenList
+      <CardList
         ListEmptyComponent={
           <StatusPlaceholder
             icon="account-search-outline"
@@ -102,8 +105,8 @@ export function ParticipantsScreen({ navigation }) {
           />
         }
         data={patients}
-        gap="none"
-        renderItem={renderPatient}
+
+        renderRow={renderPatient}
       />
     </Screen>
   );
@@ -111,4 +114,5 @@ export function ParticipantsScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   search: { marginBottom: SPACING.xxs, marginHorizontal: SPACING.md },
+  status: { marginTop: SPACING.xxs },
 });

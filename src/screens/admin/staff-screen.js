@@ -4,9 +4,9 @@ import { useSelector } from 'react-redux';
 import { ProviderAccessChip } from '@/components/admin/roster-chips';
 import { Avatar } from '@/components/avatar';
 import { Button } from '@/components/button';
-import { CardSegment } from '@/components/card-segment';
+import { CardList } from '@/components/card-list';
 import { ListRow } from '@/components/list-row';
-import { Screen, ScreenList } from '@/components/screen';
+import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
 import { ROUTES } from '@/navigation/routes';
 import { selectProviders } from '@/store/roster-slice';
@@ -17,16 +17,14 @@ export function StaffScreen({ navigation }) {
   const { t } = useTranslation('admin');
   const providers = [...useSelector(selectProviders)].sort(compareActiveFirst);
 
-  const renderProvider = ({ index, item: provider }) => (
-    <CardSegment isFirst={index === 0} isLast={index === providers.length - 1}>
-      <ListRow
-        leading={<Avatar name={provider.displayName} tone={provider.isActive ? 'primary' : 'neutral'} />}
-        subtitle={provider.jobTitle}
-        title={provider.displayName}
-        trailing={<ProviderAccessChip provider={provider} />}
-        onPress={() => navigation.navigate(ROUTES.staffMember, { userId: provider.id })}
-      />
-    </CardSegment>
+  const renderProvider = (provider) => (
+    <ListRow
+      leading={<Avatar name={provider.displayName} tone={provider.isActive ? 'primary' : 'neutral'} />}
+      subtitle={provider.jobTitle}
+      title={provider.displayName}
+      trailing={<ProviderAccessChip provider={provider} />}
+      onPress={() => navigation.navigate(ROUTES.staffMember, { userId: provider.id })}
+    />
   );
 
   return (
@@ -41,7 +39,7 @@ export function StaffScreen({ navigation }) {
       header={<ScreenHeader title={t('staff.title')} />}
       isScrollable={false}
     >
-      <ScreenList data={providers} gap="none" renderItem={renderProvider} />
+      <CardList data={providers} renderRow={renderProvider} />
     </Screen>
   );
 }

@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { CardSegment } from '@/components/card-segment';
+import { CardList } from '@/components/card-list';
 import { Icon } from '@/components/icon';
 import { ListRow } from '@/components/list-row';
-import { Screen, ScreenList } from '@/components/screen';
+import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
 import { SearchBox } from '@/components/search-box';
 import { StatusPlaceholder } from '@/components/status-placeholder';
@@ -20,18 +20,16 @@ export function TimeZonePickerScreen({ navigation, route }) {
   const [searchText, setSearchText] = useState('');
   const timeZones = searchTimeZones(searchText, selectedTimeZone);
 
-  const renderTimeZone = ({ index, item: timeZone }) => (
-    <CardSegment isFirst={index === 0} isLast={index === timeZones.length - 1}>
-      <ListRow
-        aria-checked={timeZone === selectedTimeZone}
-        hasChevron={false}
-        role="radio"
-        subtitle={formatZoneTime(timeZone, now)}
-        title={formatTimeZone(timeZone)}
-        trailing={timeZone === selectedTimeZone ? <Icon name="check-circle" /> : null}
-        onPress={() => navigation.popTo(formRouteName, { pickedTimeZone: timeZone }, { merge: true })}
-      />
-    </CardSegment>
+  const renderTimeZone = (timeZone) => (
+    <ListRow
+      aria-checked={timeZone === selectedTimeZone}
+      hasChevron={false}
+      role="radio"
+      subtitle={formatZoneTime(timeZone, now)}
+      title={formatTimeZone(timeZone)}
+      trailing={timeZone === selectedTimeZone ? <Icon name="check-circle" /> : null}
+      onPress={() => navigation.popTo(formRouteName, { pickedTimeZone: timeZone }, { merge: true })}
+    />
   );
 
   const header = (
@@ -47,7 +45,7 @@ export function TimeZonePickerScreen({ navigation, route }) {
 
   return (
     <Screen header={header} isScrollable={false}>
-      <ScreenList
+      <CardList
         ListEmptyComponent={
           <StatusPlaceholder
             icon="earth"
@@ -56,9 +54,9 @@ export function TimeZonePickerScreen({ navigation, route }) {
           />
         }
         data={timeZones}
-        gap="none"
+
         keyExtractor={(timeZone) => timeZone}
-        renderItem={renderTimeZone}
+        renderRow={renderTimeZone}
       />
     </Screen>
   );
