@@ -60,6 +60,10 @@ describe('iOS project', () => {
     assert.equal(info.RCTAsyncStorageExcludeFromBackup, true);
   });
 
+  test('keeps HTTP responses out of the disk cache', () => {
+    assert.match(readProjectFile('ios/Bendwell/AppDelegate.swift'), /URLCache\.shared = .*diskCapacity: 0\)/);
+  });
+
   test('forbids cleartext traffic in a release build', () => {
     const enabledExceptions = Object.entries(info.NSAppTransportSecurity).filter(([, value]) => value);
 

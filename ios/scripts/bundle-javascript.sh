@@ -15,6 +15,9 @@ export ENTRY_FILE="$PROJECT_ROOT/index.js"
 export CLI_PATH="$("$NODE_BINARY" --print "require.resolve('@expo/cli', { paths: [require.resolve('expo/package.json')] })")"
 export BUNDLE_COMMAND="export:embed"
 
+# With a source map, Hermes leaves its debug tables out of the bytecode, as it does under Gradle.
+export SOURCEMAP_FILE="$DERIVED_FILE_DIR/main.jsbundle.map"
+
 bundle_script="$PROJECT_ROOT/node_modules/react-native/scripts/react-native-xcode.sh"
 
 if [[ "$CONFIGURATION" == Debug ]]; then
