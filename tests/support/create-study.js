@@ -111,7 +111,10 @@ export function createStudy(projectId = `demo-${randomUUID().slice(0, 8)}`) {
       ...fields,
     };
 
-    await database.writeDocument(`exercises/${exercise.id}`, exercise);
+    // The emulator fails a commit that races a closing listener, and the SDK retries only a transaction.
+    await database.runTransaction(async (transaction) =>
+      transaction.writeDocument(`exercises/${exercise.id}`, exercise),
+    );
 
     return exercise;
   }
