@@ -10,6 +10,9 @@ import notifee, {
 import { LIGHT_COLORS } from '@/theme/colors';
 import { createEventQueue } from '@/utils/create-event-queue';
 
+// Android displays a background push under this id, with the notification's own id as its tag.
+const ANDROID_PUSH_ID = '0';
+
 const addPlatformOptions = (notification) => ({
   ...notification,
   android: {
@@ -47,7 +50,8 @@ export function createLocalNotifications() {
 
     /** Both cancel methods remove scheduled and displayed notifications. */
     cancelAllNotifications: () => notifee.cancelAllNotifications(),
-    cancelNotification: (id) => notifee.cancelNotification(id),
+    cancelNotification: (id) =>
+      Promise.all([notifee.cancelNotification(id), notifee.cancelDisplayedNotification(ANDROID_PUSH_ID, id)]),
 
     createChannels: (channels) =>
       notifee.createChannels(

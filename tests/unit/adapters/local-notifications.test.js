@@ -40,6 +40,12 @@ it.each([
   expect(await createLocalNotifications().canScheduleExactAlarms()).toBe(expectedResult);
 });
 
+it('cancels a push that Android displayed by its tag', async () => {
+  await createLocalNotifications().cancelNotification('newMessage-1');
+
+  expect(notifee.cancelDisplayedNotification).toHaveBeenLastCalledWith('0', 'newMessage-1');
+});
+
 it('holds a tap that arrives before the app subscribes', async () => {
   const localNotifications = createLocalNotifications();
   const onTap = jest.fn();
