@@ -5,6 +5,7 @@ import { ProviderAccessChip } from '@/components/admin/roster-chips';
 import { Avatar } from '@/components/avatar';
 import { Button } from '@/components/button';
 import { CardList } from '@/components/card-list';
+import { Row } from '@/components/layout';
 import { ListRow } from '@/components/list-row';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
@@ -22,9 +23,12 @@ export function StaffScreen({ navigation }) {
       leading={<Avatar name={provider.displayName} tone={provider.isActive ? 'primary' : 'neutral'} />}
       subtitle={provider.jobTitle}
       title={provider.displayName}
-      trailing={<ProviderAccessChip provider={provider} />}
       onPress={() => navigation.navigate(ROUTES.staffMember, { userId: provider.id })}
-    />
+    >
+      <Row>
+        <ProviderAccessChip provider={provider} />
+      </Row>
+    </ListRow>
   );
 
   return (
