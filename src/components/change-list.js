@@ -47,7 +47,7 @@ export function ChangeList({ changes }) {
 
 const useStyles = makeStyles(({ colors }) => ({
   changedValue: { width: '100%' },
-  firstValue: { maxWidth: '100%', minWidth: '46%' },
+  firstValue: { maxWidth: '100%', minWidth: '42%' },
   list: { backgroundColor: colors.background, borderRadius: RADII.control, columnGap: SPACING.md, rowGap: SPACING.xs },
   text: { maxWidth: '100%' },
   values: { columnGap: SPACING.xs },

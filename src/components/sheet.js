@@ -29,8 +29,13 @@ export function Sheet({ children, title, onDismiss }) {
   useEffect(() => navigation.addListener('blur', () => onDismiss()), [navigation, onDismiss]);
 
   useEffect(() => {
+    const sheet = sheetRef.current;
+
     Keyboard.dismiss();
-    sheetRef.current.present();
+    sheet.present();
+
+    // The library leaves a sheet on screen if it unmounts before its opening animation starts.
+    return () => sheet.dismiss();
   }, []);
 
   return (

@@ -7,6 +7,7 @@ import { Card } from '@/components/card';
 import { Checkbox } from '@/components/checkbox';
 import { Column, Row } from '@/components/layout';
 import { Stepper } from '@/components/stepper';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { SPACING } from '@/theme';
 
 const INITIAL_GOAL_DEG = 90;
@@ -15,12 +16,13 @@ const GOAL_STEP_DEG = 5;
 export function GoalEditor({ control }) {
   const { t } = useTranslation('plan');
   const { field } = useController({ control, name: 'flexionGoalDeg' });
+  const isNarrow = useIsNarrow();
   const hasGoal = field.value !== null;
 
   return (
     <Card style={styles.card}>
       <Row justify="flex-end" wrap>
-        <Column basis="auto" style={styles.checkbox}>
+        <Column basis={isNarrow ? '100%' : 165}>
           <Checkbox
             isChecked={hasGoal}
             label={t('goal.label')}
@@ -44,5 +46,4 @@ export function GoalEditor({ control }) {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: SPACING.xs },
-  checkbox: { minWidth: 165 },
 });
