@@ -4,6 +4,7 @@ import * as realtimeSdk from 'firebase/firestore';
 import * as liteSdk from 'firebase/firestore/lite';
 import { httpsCallable } from 'firebase/functions';
 
+import { applySnapshot } from '@/api/apply-snapshot';
 import { buildQuery } from '@/api/build-query';
 import { applyTimeout } from '@/utils/apply-timeout';
 
@@ -66,11 +67,14 @@ const createListenerMethods = (firestore) => ({
     const source = query.document
       ? realtimeSdk.doc(firestore, query.document)
       : buildQuery(realtimeSdk, firestore, query);
+    let documents = [];
 
     const handleSnapshot = (snapshot) => {
+      documents = applySnapshot(documents, snapshot);
+
       // Offline, the first cached snapshot is empty and would erase the local copy.
       if (!snapshot.metadata.fromCache) {
-        onDocuments((snapshot.docs ?? [snapshot]).map(decodeSnapshot).filter(Boolean));
+        onDocuments(documents);
       }
     };
 

@@ -1,5 +1,5 @@
 import { isReadOnly } from '@bendwell/domain/patients';
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import { selectPatients, selectSummariesById } from '@/store/patients-slice';
 import { selectUnreadCountsByPatientId } from '@/store/unread-messages';
@@ -40,6 +40,9 @@ export function createCaseloadRow(patient, summary = EMPTY_SUMMARY, unreadCount 
   };
 }
 
+// A change to one patient leaves the other rows the same objects, so their cards do not render again.
+const getCaseloadRow = weakMapMemoize(createCaseloadRow);
+
 function compareByPriority(first, second) {
   const decidingPredicate = PRIORITY_PREDICATES.find((predicate) => predicate(first) !== predicate(second));
 
@@ -55,6 +58,6 @@ export const selectCaseload = createSelector(
   [selectPatients, selectSummariesById, selectUnreadCountsByPatientId],
   (patients, summariesById, unreadCountsByPatientId) =>
     patients
-      .map((patient) => createCaseloadRow(patient, summariesById[patient.id], unreadCountsByPatientId[patient.id]))
+      .map((patient) => getCaseloadRow(patient, summariesById[patient.id], unreadCountsByPatientId[patient.id]))
       .sort(compareByPriority),
 );
