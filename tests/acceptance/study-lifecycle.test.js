@@ -9,7 +9,7 @@ import { answerEnrolment, choosePassword, collectTemporaryPassword, pressTexts }
 import { createEmail, createStudy } from '../support/create-study';
 import { saveDiary } from '../support/diary-steps';
 import { signIn, startDevice } from '../support/start-device';
-import { auth, createExercise, database } from '../support/study-fixtures';
+import { auth, createExercise, writeDocument } from '../support/study-fixtures';
 
 const TEST_TIMEOUT_MS = 180_000;
 const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
@@ -25,7 +25,7 @@ async function createAdminAccount() {
   const { temporaryPassword } = await createFirstAdmin({ auth, database: emptyStudy.database, now: Date.now() }, input);
   const userPath = `users/${input.userId}`;
 
-  await database.writeDocument(userPath, await emptyStudy.database.readDocument(userPath));
+  await writeDocument(userPath, await emptyStudy.database.readDocument(userPath));
   await emptyStudy.close();
 
   return { email: input.email, password: temporaryPassword };

@@ -9,7 +9,7 @@ import { pressTexts } from '../support/admin-steps';
 import { buildCall } from '../support/sample-consultations';
 import { buildResource } from '../support/sample-resources';
 import { startDevice } from '../support/start-device';
-import { createCareTeam, createExercise, createPlan, database, getContext } from '../support/study-fixtures';
+import { createCareTeam, createExercise, createPlan, getContext, writeDocument } from '../support/study-fixtures';
 
 const ARTICLE_TITLE = `Stairs ${randomUUID().slice(0, 8)}`;
 
@@ -58,7 +58,7 @@ beforeAll(async () => {
   team = await createCareTeam();
 
   await createPlan(team, [await createExercise()]);
-  await Promise.all(Object.entries(buildHistory(team)).map(([path, fields]) => database.writeDocument(path, fields)));
+  await Promise.all(Object.entries(buildHistory(team)).map(([path, fields]) => writeDocument(path, fields)));
   await setPatientStatus(getContext(team.admin), {
     patientId: team.patientId,
     status: 'withdrawn',

@@ -52,6 +52,10 @@ export function createStudy(projectId = `demo-${randomUUID().slice(0, 8)}`) {
     ...overrides,
   });
 
+  // The emulator fails a commit that races a closing listener, and the SDK retries only a transaction.
+  const writeDocument = (path, fields) =>
+    database.runTransaction(async (transaction) => transaction.writeDocument(path, fields));
+
   async function choosePassword({ displayName, email, userId }) {
     const user = { id: userId, email, password: randomUUID(), displayName };
 
@@ -111,10 +115,7 @@ export function createStudy(projectId = `demo-${randomUUID().slice(0, 8)}`) {
       ...fields,
     };
 
-    // The emulator fails a commit that races a closing listener, and the SDK retries only a transaction.
-    await database.runTransaction(async (transaction) =>
-      transaction.writeDocument(`exercises/${exercise.id}`, exercise),
-    );
+    await writeDocument(`exercises/${exercise.id}`, exercise);
 
     return exercise;
   }
@@ -146,5 +147,6 @@ export function createStudy(projectId = `demo-${randomUUID().slice(0, 8)}`) {
     createPlan,
     createProvider,
     getContext,
+    writeDocument,
   };
 }

@@ -6,5 +6,14 @@ const study = createStudy(PROJECT_ID);
 
 afterAll(() => study.close());
 
-export const { auth, createAdmin, createCareTeam, createExercise, createPlan, createProvider, database, getContext } =
-  study;
+export const {
+  auth,
+  createAdmin,
+  createCareTeam,
+  createExercise,
+  createPlan,
+  createProvider,
+  database,
+  getContext,
+  writeDocument,
+} = study;
