@@ -1,4 +1,4 @@
-import { createTaskQueue } from '@/call/task-queue';
+import { createTaskQueue } from '@/utils/create-task-queue';
 
 /**
  * Negotiates one RTCPeerConnection. A signal is { description } or { candidate }.

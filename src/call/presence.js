@@ -1,8 +1,8 @@
 import { createPresenceQuery, writePresence } from '@/api/signaling-api';
 import { MAX_PARTICIPANT_COUNT } from '@/call/call-state';
-import { createTaskQueue } from '@/call/task-queue';
 import { AppError } from '@/errors/app-error';
 import { isNetworkError } from '@/errors/error-codes';
+import { createTaskQueue } from '@/utils/create-task-queue';
 
 const HEARTBEAT_INTERVAL_MS = 10_000;
 const PRESENCE_TIMEOUT_MS = 30_000;

@@ -1,5 +1,5 @@
 import { writeSignalingMessage } from '@/api/signaling-api';
-import { createTaskQueue } from '@/call/task-queue';
+import { createTaskQueue } from '@/utils/create-task-queue';
 
 /** Carries JSON messages, in order, between this session and the session of one presence document. */
 export function createSignalingChannel(session, remotePresence, onMessage) {

@@ -1,6 +1,7 @@
 import { isRefusal } from '@/errors/error-codes';
 import { reportError } from '@/errors/report-error';
 import { getBackOffDelay } from '@/sync/back-off';
+import { createTaskQueue } from '@/utils/create-task-queue';
 
 const INITIAL_RETRY_DELAY_MS = 1000;
 
@@ -9,7 +10,7 @@ const INITIAL_RETRY_DELAY_MS = 1000;
  * A failure is retried with back-off, unless it is a refusal. `source` labels the crash report.
  */
 export function createTaskRunner({ services, source }, task) {
-  let lastRun = Promise.resolve();
+  const enqueueTask = createTaskQueue(handleFailure);
   let failureCount = 0;
   let isQueued = false;
   let isStopped = false;
@@ -40,7 +41,7 @@ export function createTaskRunner({ services, source }, task) {
   function requestRun() {
     if (!isQueued) {
       isQueued = true;
-      lastRun = lastRun.then(runTask).catch(handleFailure);
+      enqueueTask(runTask);
     }
   }
 

@@ -25,7 +25,7 @@ function expectUnregistered(phone) {
 }
 
 describe('registration', () => {
-  it('sends the push token once', async () => {
+  test('sends the push token once', async () => {
     const phone = await startNotificationTasks('patient');
 
     expect(getRegistrations(phone)).toMatchObject([
@@ -33,7 +33,7 @@ describe('registration', () => {
     ]);
   });
 
-  it('obtains no token before the permission is granted', async () => {
+  test('obtains no token before the permission is granted', async () => {
     const phone = await startNotificationTasks('patient', {}, ({ permissions }) =>
       permissions.setStatus('notifications', 'undetermined'),
     );
@@ -41,7 +41,7 @@ describe('registration', () => {
     expect(phone.pushMessaging.getCurrentToken()).toBeNull();
   });
 
-  it('sends a renewed token', async () => {
+  test('sends a renewed token', async () => {
     const phone = await startNotificationTasks('patient');
 
     phone.pushMessaging.setToken('renewed-token');
@@ -50,7 +50,7 @@ describe('registration', () => {
     expect(getRegistrations(phone).at(-1).pushToken).toBe('renewed-token');
   });
 
-  it('sends a switch that changed offline when the connection returns', async () => {
+  test('sends a switch that changed offline when the connection returns', async () => {
     const phone = await startNotificationTasks('patient');
 
     phone.networkMonitor.setOnline(false);
@@ -61,7 +61,7 @@ describe('registration', () => {
     expect(getRegistrations(phone).at(-1).disabledKinds).toEqual(['newMessage']);
   });
 
-  it.each([
+  test.each([
     ['functions/internal', 2],
     ['functions/permission-denied', 1],
   ])('after the error %s, has made %i attempts', async (code, expectedAttemptCount) => {
@@ -76,7 +76,7 @@ describe('registration', () => {
 });
 
 describe('sign-out', () => {
-  it('unregisters the device and deletes the token', async () => {
+  test('unregisters the device and deletes the token', async () => {
     const phone = await startNotificationTasks('patient');
 
     await phone.dispatchAction(endSession());
@@ -84,7 +84,7 @@ describe('sign-out', () => {
     expectUnregistered(phone);
   });
 
-  it.each([
+  test.each([
     ['the account is deleted', (firebase) => firebase.setDocument('users/margaret', null)],
     ['the session is revoked', (firebase) => firebase.setUserId(null)],
   ])('unregisters when %s', async (description, forceSignOut) => {
@@ -96,7 +96,7 @@ describe('sign-out', () => {
     expectUnregistered(phone);
   });
 
-  it('made offline unregisters at the next launch with a connection', async () => {
+  test('made offline unregisters at the next launch with a connection', async () => {
     const phone = await startNotificationTasks('patient');
 
     phone.networkMonitor.setOnline(false);
@@ -106,7 +106,7 @@ describe('sign-out', () => {
     expectUnregistered(phone);
   });
 
-  it('ends the session and deletes the token while the server does not answer', async () => {
+  test('ends the session and deletes the token while the server does not answer', async () => {
     const phone = await startNotificationTasks('patient');
 
     holdNextCall(phone.firebase.callFunction);
@@ -116,7 +116,7 @@ describe('sign-out', () => {
     expect(phone.pushMessaging.getCurrentToken()).toBeNull();
   });
 
-  it('retries a token deletion that never settles', async () => {
+  test('retries a token deletion that never settles', async () => {
     const phone = await startNotificationTasks('patient');
 
     jest.spyOn(phone.pushMessaging, 'deleteToken').mockReturnValueOnce(new Promise(() => {}));
@@ -126,7 +126,7 @@ describe('sign-out', () => {
     expectUnregistered(phone);
   });
 
-  it('undoes a registration that was still in flight', async () => {
+  test('undoes a registration that was still in flight', async () => {
     let releaseRegistration;
     const phone = await startNotificationTasks('patient', {}, ({ firebase }) => {
       releaseRegistration = holdNextCall(firebase.callFunction);
@@ -141,7 +141,7 @@ describe('sign-out', () => {
 });
 
 describe('a shared phone', () => {
-  it('registers the next user with the same installation and a new token', async () => {
+  test('registers the next user with the same installation and a new token', async () => {
     const phone = await startNotificationTasks('patient');
     const [{ installationId, pushToken }] = getRegistrations(phone);
 
@@ -152,7 +152,7 @@ describe('a shared phone', () => {
     expect(getRegistrations(phone).at(-1).pushToken).not.toBe(pushToken);
   });
 
-  it.each([
+  test.each([
     ['margaret', ['newMessage']],
     ['helen', []],
   ])('gives %s their own switches', async (userId, expectedKinds) => {

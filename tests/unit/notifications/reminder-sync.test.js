@@ -23,7 +23,7 @@ const denyExactAlarms = ({ localNotifications }) => localNotifications.setExactA
 describe('diary reminders', () => {
   const getFirstDate = (phone) => getReminders(phone, 'diaryReminder')[0].data.date;
 
-  it('are at 19:00 local time on each of the next 30 days', async () => {
+  test('are at 19:00 local time on each of the next 30 days', async () => {
     const reminders = getReminders(await startNotificationTasks('patient'), 'diaryReminder');
 
     expect(reminders).toHaveLength(30);
@@ -31,11 +31,11 @@ describe('diary reminders', () => {
     expect(reminders[29].triggerAt).toBe(toInstant('2027-04-16T19:00'));
   });
 
-  it('skip a day whose entry came from another phone', async () => {
+  test('skip a day whose entry came from another phone', async () => {
     expect(getFirstDate(await startNotificationTasks('patient', buildDiaryEntry(TODAY)))).toBe('2027-03-19');
   });
 
-  it('skip today once its entry is saved offline', async () => {
+  test('skip today once its entry is saved offline', async () => {
     const phone = await startNotificationTasks('patient');
 
     phone.networkMonitor.setOnline(false);
@@ -44,7 +44,7 @@ describe('diary reminders', () => {
     expect(getFirstDate(phone)).toBe('2027-03-19');
   });
 
-  it('are no longer displayed once the entry is saved', async () => {
+  test('are no longer displayed once the entry is saved', async () => {
     const phone = await startNotificationTasks('patient');
 
     phone.clock.setTime(toInstant('2027-03-18T19:05'));
@@ -54,7 +54,7 @@ describe('diary reminders', () => {
     expect(phone.localNotifications.getDisplayedNotifications()).toEqual([]);
   });
 
-  it('start tomorrow when the app first opens at 19:00', async () => {
+  test('start tomorrow when the app first opens at 19:00', async () => {
     const phone = await startNotificationTasks('patient', {}, ({ clock }) =>
       clock.setTime(toInstant(`${TODAY}T19:00`)),
     );
@@ -62,13 +62,13 @@ describe('diary reminders', () => {
     expect(getFirstDate(phone)).toBe('2027-03-19');
   });
 
-  it('start on the day of a future surgery', async () => {
+  test('start on the day of a future surgery', async () => {
     const phone = await startNotificationTasks('patient', buildPatient({ surgeryDate: '2027-03-21' }));
 
     expect(getFirstDate(phone)).toBe('2027-03-21');
   });
 
-  it.each([
+  test.each([
     ['family', 'active'],
     ['provider', 'active'],
     ['patient', 'withdrawn'],
@@ -76,7 +76,7 @@ describe('diary reminders', () => {
     expect(getReminders(await startNotificationTasks(role, buildPatient({ status })), 'diaryReminder')).toEqual([]);
   });
 
-  it('are scheduled again at launch after the system dropped them', async () => {
+  test('are scheduled again at launch after the system dropped them', async () => {
     const phone = await startNotificationTasks('patient');
 
     await phone.restartApp(phone.localNotifications.cancelAllNotifications);
@@ -86,7 +86,7 @@ describe('diary reminders', () => {
 });
 
 describe('a call reminder', () => {
-  it.each(['patient', 'family', 'provider'])('is 10 minutes before the start for the %s role', async (role) => {
+  test.each(['patient', 'family', 'provider'])('is 10 minutes before the start for the %s role', async (role) => {
     const phone = await startNotificationTasks(role, CALL_DOCUMENTS);
 
     expect(getReminders(phone, 'callReminder')).toMatchObject([
@@ -94,15 +94,15 @@ describe('a call reminder', () => {
     ]);
   });
 
-  it("is not scheduled for a colleague's call", async () => {
+  test("is not scheduled for a colleague's call", async () => {
     expect(getReminders(await startNotificationTasks('admin', CALL_DOCUMENTS), 'callReminder')).toEqual([]);
   });
 
-  it('is reported to the server', async () => {
+  test('is reported to the server', async () => {
     expect(getReportedIds(await startNotificationTasks('patient', CALL_DOCUMENTS))).toEqual(['call-1']);
   });
 
-  it('stays reported after it is displayed, so that the server sends no second one', async () => {
+  test('stays reported after it is displayed, so that the server sends no second one', async () => {
     const phone = await startNotificationTasks('patient', CALL_DOCUMENTS);
 
     await phone.restartApp(() => phone.clock.setTime(toInstant('2027-03-18T13:50:20')));
@@ -110,7 +110,7 @@ describe('a call reminder', () => {
     expect(getReportedIds(phone)).toEqual(['call-1']);
   });
 
-  it('is left to the server once exact alarms are denied', async () => {
+  test('is left to the server once exact alarms are denied', async () => {
     const phone = await startNotificationTasks('patient', CALL_DOCUMENTS);
 
     await phone.restartApp(() => denyExactAlarms(phone));
@@ -119,7 +119,7 @@ describe('a call reminder', () => {
     expect(getReportedIds(phone)).toEqual([]);
   });
 
-  it('is inexact on a phone with neither exact alarms nor a push token', async () => {
+  test('is inexact on a phone with neither exact alarms nor a push token', async () => {
     const phone = await startNotificationTasks('patient', CALL_DOCUMENTS, (services) => {
       denyExactAlarms(services);
       jest.spyOn(services.pushMessaging, 'getToken').mockResolvedValue(null);
@@ -128,7 +128,7 @@ describe('a call reminder', () => {
     expect(getReminders(phone, 'callReminder')).toMatchObject([{ isExact: false }]);
   });
 
-  it('is rebuilt from the saved consultations at an offline launch', async () => {
+  test('is rebuilt from the saved consultations at an offline launch', async () => {
     const phone = await startNotificationTasks('patient', CALL_DOCUMENTS);
 
     phone.firebase.setStalled(true);
@@ -137,7 +137,7 @@ describe('a call reminder', () => {
     expect(getReminders(phone, 'callReminder')).toHaveLength(1);
   });
 
-  it('is removed at the next launch when the call was cancelled while the app was closed', async () => {
+  test('is removed at the next launch when the call was cancelled while the app was closed', async () => {
     const phone = await startNotificationTasks('patient', CALL_DOCUMENTS);
 
     await phone.restartApp(() =>
@@ -147,7 +147,7 @@ describe('a call reminder', () => {
     expect(getReminders(phone, 'callReminder')).toEqual([]);
   });
 
-  it('is removed by the cancellation push', async () => {
+  test('is removed by the cancellation push', async () => {
     const phone = await startNotificationTasks('patient', CALL_DOCUMENTS);
 
     await removeCancelledReminder(phone, CANCELLATION_PUSH);
@@ -155,7 +155,7 @@ describe('a call reminder', () => {
     expect(getReminders(phone, 'callReminder')).toEqual([]);
   });
 
-  it('does not return at an offline launch after the cancellation push', async () => {
+  test('does not return at an offline launch after the cancellation push', async () => {
     const phone = await startNotificationTasks('patient', CALL_DOCUMENTS);
 
     phone.firebase.setStalled(true);
@@ -164,7 +164,7 @@ describe('a call reminder', () => {
     expect(getReminders(phone, 'callReminder')).toEqual([]);
   });
 
-  it('is the only reminder scheduled when a call is added', async () => {
+  test('is the only reminder scheduled when a call is added', async () => {
     const phone = await startNotificationTasks('patient');
     const scheduleNotification = jest.spyOn(phone.localNotifications, 'scheduleNotification');
 
@@ -175,11 +175,11 @@ describe('a call reminder', () => {
   });
 });
 
-it('keeps the diary reminders when exact alarms are denied', async () => {
+test('keeps the diary reminders when exact alarms are denied', async () => {
   expect(getReminders(await startNotificationTasks('patient', {}, denyExactAlarms), 'diaryReminder')).toHaveLength(30);
 });
 
-it.each(['callReminder', 'diaryReminder'])('removes every %s when its switch is turned off', async (kind) => {
+test.each(['callReminder', 'diaryReminder'])('removes every %s when its switch is turned off', async (kind) => {
   const phone = await startNotificationTasks('patient', CALL_DOCUMENTS);
 
   await phone.dispatchAction(notificationKindSwitched({ userId: 'margaret', kind, isOn: false }));
@@ -187,7 +187,7 @@ it.each(['callReminder', 'diaryReminder'])('removes every %s when its switch is 
   expect(getReminders(phone, kind)).toEqual([]);
 });
 
-it('removes scheduled and displayed notifications at sign-out', async () => {
+test('removes scheduled and displayed notifications at sign-out', async () => {
   const phone = await startNotificationTasks('patient', CALL_DOCUMENTS);
 
   await phone.localNotifications.displayNotification({ id: 'newMessage-1' });
