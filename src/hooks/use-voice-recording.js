@@ -1,5 +1,4 @@
 import { MAX_MESSAGE_DURATION_SEC } from '@bendwell/domain/media';
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { AppState } from 'react-native';
 
@@ -9,11 +8,10 @@ const MAX_DURATION_SEC = MAX_MESSAGE_DURATION_SEC.voice;
 
 /**
  * Records while mounted, then passes a temporary file to onRecorded unless cancelRecording was called.
- * Calls onClose, which must unmount it, at the limit, in the background and when the screen loses focus.
+ * Calls onClose, which must unmount it, at the limit and in the background.
  */
 export function useVoiceRecording({ onClose, onError, onProgress, onRecorded }) {
   const { audioPlayer, audioRecorder } = useServices();
-  const navigation = useNavigation();
   const isCancelledRef = useRef(false);
   const closeRecorder = useEffectEvent(onClose);
 
@@ -40,16 +38,14 @@ export function useVoiceRecording({ onClose, onError, onProgress, onRecorded }) 
       .stopPlayback()
       .then(() => audioRecorder.startRecording({ onProgress: (progress) => handleProgress(progress) }));
     const subscription = AppState.addEventListener('change', (appState) => appState !== 'active' && closeRecorder());
-    const removeBlurListener = navigation.addListener('blur', () => closeRecorder());
 
     startRequest.catch(() => closeRecorder());
 
     return () => {
       subscription.remove();
-      removeBlurListener();
       endRecording(startRequest);
     };
-  }, [audioPlayer, audioRecorder, navigation]);
+  }, [audioPlayer, audioRecorder]);
 
   function cancelRecording() {
     isCancelledRef.current = true;

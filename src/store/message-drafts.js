@@ -4,13 +4,16 @@ import { messageContentSchema } from '@bendwell/domain/messages';
 
 import { AppError } from '@/errors/app-error';
 import { getAttachmentName } from '@/media/attachment-files';
-import { draftRemoved, draftSaved } from '@/store/drafts-slice';
+import { draftRemoved, draftSaved, selectOwnDrafts } from '@/store/drafts-slice';
 import { outboxItemQueued } from '@/store/outbox-slice';
+import { selectUserId } from '@/store/session-slice';
 import { createId } from '@/utils/create-id';
 
-const EMPTY_DRAFT = { text: '', attachment: null };
+const DRAFT_KEY_PREFIX = 'message/';
 
-const getDraftKey = (patientId) => `message/${patientId}`;
+export const EMPTY_DRAFT = { text: '', attachment: null };
+
+const getDraftKey = (patientId) => `${DRAFT_KEY_PREFIX}${patientId}`;
 
 export const selectMessageDraft = (state, { ownerId, patientId }) =>
   state.drafts.byOwnerId[ownerId]?.[getDraftKey(patientId)] ?? EMPTY_DRAFT;
@@ -24,6 +27,15 @@ export const updateMessageDraft = (address, changes) => (dispatch, getState) => 
   const draft = { ownerId: address.ownerId, key: getDraftKey(address.patientId), value };
 
   dispatch(value.text || value.attachment ? draftSaved(draft) : draftRemoved(draft));
+};
+
+/** Deletes the signed-in user's message drafts, except those in the threads of patientIds. */
+export const removeOtherMessageDrafts = (patientIds) => (dispatch, getState) => {
+  const keptKeys = patientIds.map(getDraftKey);
+
+  Object.keys(selectOwnDrafts(getState()))
+    .filter((key) => key.startsWith(DRAFT_KEY_PREFIX) && !keptKeys.includes(key))
+    .forEach((key) => dispatch(draftRemoved({ ownerId: selectUserId(getState()), key })));
 };
 
 /** Moves a picked or recorded file into app storage, and resolves once the draft that holds it is stored. */

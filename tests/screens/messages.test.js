@@ -63,6 +63,15 @@ describe('the thread', () => {
     expect(await restartedApp.findByDisplayValue('Is it normal to')).toBeOnTheScreen();
   });
 
+  test('keeps no draft of spaces alone', async () => {
+    const app = await openThread();
+
+    await app.enterText('Write a message', '  ');
+    fireEvent(app.getByLabelText('Write a message'), 'blur');
+
+    expect(app.getByLabelText('Write a message')).toHaveProp('value', '');
+  });
+
   test('refuses 4,001 characters', async () => {
     const app = await openThread();
 
@@ -79,6 +88,18 @@ describe('the thread', () => {
 
     expect(app.getByText('Margaret has left the study')).toBeOnTheScreen();
     expect(app.queryByLabelText('Write a message')).toBeNull();
+  });
+
+  test('lets a draft be deleted after it has become read-only', async () => {
+    const app = await openThread();
+
+    await app.enterText('Write a message', 'Is it normal to');
+    app.services.firebase.setDocuments(buildPatient({ status: 'completed' }));
+    await app.findByText('Your draft was not sent');
+    await app.pressControl('Delete message');
+    await app.pressControl('Delete');
+
+    await waitFor(() => expect(app.queryByText('Is it normal to')).toBeNull());
   });
 });
 

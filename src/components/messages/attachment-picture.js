@@ -4,14 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/icon';
-import { Column } from '@/components/layout';
 import { MediaImage } from '@/components/media/media-image';
-import { Text } from '@/components/text';
+import { VideoTile } from '@/components/messages/video-tile';
 import { Touchable } from '@/components/touchable';
 import { useAttachmentUri } from '@/hooks/use-attachment-uri';
 import { ROUTES } from '@/navigation/routes';
 import { makeStyles } from '@/theme';
-import { formatDuration } from '@/utils/format-duration';
 
 /** A photo, or a video's tile, that opens the viewer. `attachment` is a message or a draft's attachment. */
 export function AttachmentPicture({ attachment, isCompact = false, isInteractive = true, style }) {
@@ -57,23 +55,7 @@ function Photo({ isSent, localUri, mediaKey }) {
   );
 }
 
-// A mounted video player would take over the iOS audio session, so a row shows no frame of the video.
-function VideoTile({ durationSec, isCompact }) {
-  const { t } = useTranslation('messages');
-  const styles = useStyles();
-
-  return (
-    <Column align="center" gap="xxs" justify="center" style={styles.videoTile}>
-      <Icon color="onHeader" name="play-circle" size={isCompact ? 36 : 64} />
-      {isCompact ? null : (
-        <Text color="onHeader" variant="detail">{`${t('kinds.video')} · ${formatDuration(durationSec)}`}</Text>
-      )}
-    </Column>
-  );
-}
-
 const useStyles = makeStyles(({ colors }) => ({
   frame: { alignItems: 'center', backgroundColor: colors.primaryTint, justifyContent: 'center', overflow: 'hidden' },
   storedPhoto: { backgroundColor: colors.transparent, inset: 0, position: 'absolute' },
-  videoTile: { backgroundColor: colors.callControl, inset: 0, position: 'absolute' },
 }));

@@ -16,7 +16,7 @@ import { makeStyles, MIN_TARGET_SIZE, SPACING } from '@/theme';
 import { describeAudience, describeRole } from '@/utils/describe-members';
 
 // The bar does not scroll, so at the largest font it would leave no room for the messages.
-const MAX_FONT_SCALE = 1.3;
+const FONT_SCALE_LIMIT = 1.3;
 
 /** Says who can read the thread, and lists them when pressed. It leaves its space to the messages while the keyboard is open. */
 export function AudienceBar({ patient, user }) {
@@ -34,14 +34,14 @@ export function AudienceBar({ patient, user }) {
     <Row gap="sm" style={styles.bar}>
       <Touchable style={[styles.control, styles.audience]} onPress={() => setIsSheetOpen(true)}>
         <Icon name="account-group-outline" size={20} />
-        <Text color="primary" maxFontSizeMultiplier={MAX_FONT_SCALE} numberOfLines={2} variant="metadata">
+        <Text color="primary" maxFontSizeMultiplier={FONT_SCALE_LIMIT} numberOfLines={2} variant="metadata">
           {describeAudience(patient, user)}
         </Text>
       </Touchable>
       {user.role === 'provider' ? null : (
         <Touchable aria-label={t('help:title')} style={styles.control} onPress={() => navigation.navigate(ROUTES.help)}>
           <Icon color="danger" name="lifebuoy" size={20} />
-          <Text color="danger" maxFontSizeMultiplier={MAX_FONT_SCALE} variant="chip">
+          <Text color="danger" maxFontSizeMultiplier={FONT_SCALE_LIMIT} variant="chip">
             {t('audience.help')}
           </Text>
         </Touchable>

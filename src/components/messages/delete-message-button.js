@@ -1,16 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 
 import { IconButton } from '@/components/icon-button';
 import { useConfirmation } from '@/confirm/confirm-provider';
-import { deleteUnsentMessage } from '@/store/messages-slice';
-import { useToast } from '@/toast/toast-provider';
 
-export function DeleteMessageButton({ message }) {
+/** Calls onDelete once the user has confirmed. */
+export function DeleteMessageButton({ onDelete }) {
   const { t } = useTranslation('messages');
-  const dispatch = useDispatch();
   const requestConfirmation = useConfirmation();
-  const showToast = useToast();
 
   async function confirmDeletion() {
     const isConfirmed = await requestConfirmation({
@@ -22,8 +18,8 @@ export function DeleteMessageButton({ message }) {
       isDestructive: true,
     });
 
-    if (isConfirmed && !dispatch(deleteUnsentMessage(message))) {
-      showToast(t('delete.alreadySent'), 'alert-circle');
+    if (isConfirmed) {
+      onDelete();
     }
   }
 

@@ -25,7 +25,9 @@ export function DraftAttachment({ attachment, onRemove }) {
           <ListRow
             leading={<AttachmentPicture attachment={attachment} isCompact style={styles.picture} />}
             subtitle={t('composer.ready')}
-            title={kind === 'video' ? `${t('kinds.video')} · ${formatDuration(durationSec)}` : t('kinds.photo')}
+            title={
+              kind === 'video' ? t('videoWithDuration', { duration: formatDuration(durationSec) }) : t('kinds.photo')
+            }
           />
         </Column>
       )}

@@ -42,7 +42,9 @@ export const InboxRow = memo(function InboxRow({ row: { patient, summary, unread
       <Avatar name={patient.displayName} tone={isUnread ? 'solid' : 'primary'} />
       <Column flex={1} style={styles.details}>
         <Row justify="space-between" style={styles.titleRow} wrap>
-          <Text variant={isUnread ? 'bodyBold' : 'bodyStrong'}>{patient.displayName}</Text>
+          <Text style={styles.name} variant={isUnread ? 'bodyBold' : 'bodyStrong'}>
+            {patient.displayName}
+          </Text>
           <Text color={isUnread ? 'primary' : 'textSecondary'} variant={isUnread ? 'chip' : 'metadata'}>
             {time}
           </Text>
@@ -78,6 +80,7 @@ function formatMessageTime(sentAt, today) {
 
 const styles = StyleSheet.create({
   details: { gap: 2 },
+  name: { maxWidth: '100%' },
   row: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm, paddingVertical: SPACING.sm },
   titleRow: { columnGap: SPACING.xs },
 });

@@ -15,6 +15,7 @@ import { FieldError } from '@/forms/form-field';
 import { useAttachmentPermissions } from '@/hooks/use-attachment-permissions';
 import {
   attachFileToDraft,
+  EMPTY_DRAFT,
   parseMessageDraft,
   selectMessageDraft,
   sendMessageDraft,
@@ -35,6 +36,13 @@ export function MessageComposer({ address, onSend }) {
   function updateDraft(changes) {
     setError(null);
     dispatch(updateMessageDraft(address, changes));
+  }
+
+  // Spaces alone look like an empty field, but would count in the sign-out warning.
+  function removeBlankDraft() {
+    if (!hasContent) {
+      dispatch(updateMessageDraft(address, EMPTY_DRAFT));
+    }
   }
 
   function attachFile(file) {
@@ -68,6 +76,7 @@ export function MessageComposer({ address, onSend }) {
           hasError={isTooLong}
           placeholder={t(hasAttachment ? 'composer.captionPlaceholder' : 'composer.label')}
           value={draft.text}
+          onBlur={removeBlankDraft}
           onChangeText={(text) => updateDraft({ text })}
         />
         {hasContent ? (

@@ -26,5 +26,5 @@ export function MessageInput(props) {
 
 const styles = StyleSheet.create({
   box: { borderRadius: MIN_TARGET_SIZE / 2, flex: 1, minHeight: MIN_TARGET_SIZE },
-  input: { maxHeight: 132, minHeight: 44, paddingVertical: 12 },
+  input: { maxHeight: 132, minHeight: MIN_TARGET_SIZE, paddingVertical: 13 },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Column, Row } from '@/components/layout';
-import { MessageBubble } from '@/components/messages/message-bubble';
+import { MessageContent } from '@/components/messages/message-content';
 import { OwnMessage } from '@/components/messages/own-message';
 import { Text } from '@/components/text';
 import { SPACING, useColors } from '@/theme';
@@ -53,20 +53,20 @@ function ReceivedMessage({ message, senderJobTitle }) {
   const role = describeRole({ jobTitle: senderJobTitle, role: message.senderRole });
 
   return (
-    <Column align="flex-start" gap="xxs">
+    <Column gap="xxs">
       <Text color="textSecondary" style={styles.sender} variant="metadata">
         <Text variant="chip">{message.senderName}</Text>
         {` · ${role} · ${t('states.sentAt', { time: formatTime(message.sentAt) })}`}
       </Text>
       <Row style={styles.receivedBubble}>
-        <MessageBubble message={message} variant="received" />
+        <MessageContent message={message} variant="received" />
       </Row>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  receivedBubble: { alignSelf: 'stretch', paddingRight: SPACING.xl },
+  receivedBubble: { paddingRight: SPACING.xl },
   row: { paddingTop: SPACING.sm },
   rule: { flex: 1, height: 1 },
   sender: { paddingHorizontal: SPACING.xxs },

@@ -1,6 +1,7 @@
 import { isReadOnly } from '@bendwell/domain/patients';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { Column } from '@/components/layout';
@@ -10,6 +11,7 @@ import { EmergencyNotice } from '@/components/messages/emergency-notice';
 import { MessageComposer } from '@/components/messages/message-composer';
 import { MessageList } from '@/components/messages/message-list';
 import { ThreadFooter } from '@/components/messages/thread-footer';
+import { UnsentDraft } from '@/components/messages/unsent-draft';
 import { ReadOnlyNotice } from '@/components/read-only-notice';
 import { ScreenScrollView } from '@/components/screen';
 import { StatusPlaceholder } from '@/components/status-placeholder';
@@ -29,6 +31,7 @@ export function MessageThread({ patient }) {
   const user = useSelector(selectUser);
   const listRef = useRef(null);
   const { hasLoaded, messages, paging } = useThreadMessages(patient.id);
+  const address = { ownerId: user.id, patientId: patient.id };
 
   return (
     <Column flex={1}>
@@ -42,16 +45,16 @@ export function MessageThread({ patient }) {
           </ScreenScrollView>
         </Column>
       )}
-      <ThreadFooter>
-        {isReadOnly(patient) ? (
+      {isReadOnly(patient) ? (
+        <ThreadFooter style={styles.readOnlyFooter}>
+          <UnsentDraft address={address} />
           <ReadOnlyNotice patient={patient} />
-        ) : (
-          <MessageComposer
-            address={{ ownerId: user.id, patientId: patient.id }}
-            onSend={() => listRef.current?.scrollToOffset({ offset: 0 })}
-          />
-        )}
-      </ThreadFooter>
+        </ThreadFooter>
+      ) : (
+        <ThreadFooter>
+          <MessageComposer address={address} onSend={() => listRef.current?.scrollToOffset({ offset: 0 })} />
+        </ThreadFooter>
+      )}
     </Column>
   );
 }
@@ -85,3 +88,8 @@ function LoadingThread() {
     </LoadingPlaceholder>
   );
 }
+
+const styles = StyleSheet.create({
+  // At the largest font the explanation would otherwise cover every message.
+  readOnlyFooter: { maxHeight: '50%' },
+});

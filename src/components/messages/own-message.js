@@ -5,32 +5,43 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Icon } from '@/components/icon';
 import { Column, Row } from '@/components/layout';
 import { DeleteMessageButton } from '@/components/messages/delete-message-button';
-import { MessageBubble } from '@/components/messages/message-bubble';
+import { MessageContent } from '@/components/messages/message-content';
 import { ProgressBar } from '@/components/progress-bar';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { isRefusal } from '@/errors/error-codes';
 import { getErrorMessage } from '@/errors/get-error-message';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { deleteUnsentMessage } from '@/store/messages-slice';
 import { outboxItemRetried } from '@/store/outbox-slice';
 import { selectUploadPercent } from '@/store/uploads-slice';
 import { SPACING } from '@/theme';
+import { useToast } from '@/toast/toast-provider';
 import { formatTime } from '@/utils/format-dates';
 
 /** readerNames are the members for whom this is the newest of the user's messages that they have seen. */
 export function OwnMessage({ message, readerNames }) {
+  const { t } = useTranslation('messages');
+  const dispatch = useDispatch();
+  const showToast = useToast();
   const uploadPercent = useSelector((state) => selectUploadPercent(state, message.id));
   // Once its write has started, a message can no longer be withdrawn.
   const canDelete = Boolean(message.sendError) || uploadPercent !== null;
 
+  function deleteMessage() {
+    if (!dispatch(deleteUnsentMessage(message))) {
+      showToast(t('delete.alreadySent'), 'alert-circle');
+    }
+  }
+
   return (
     <Row align="flex-start" gap="xs" justify="flex-end" style={!canDelete && styles.indented}>
-      {canDelete ? <DeleteMessageButton message={message} /> : null}
+      {canDelete ? <DeleteMessageButton onDelete={deleteMessage} /> : null}
       {message.sendError ? (
-        <FailedMessage message={message} />
+        <FailedMessage message={message} onRetry={() => dispatch(outboxItemRetried(message.outboxKey))} />
       ) : (
         <Column style={styles.message}>
-          <MessageBubble message={message} variant="own" />
+          <MessageContent message={message} variant="own" />
           {message.sentAt ? (
             <SentState readerNames={readerNames} sentAt={message.sentAt} />
           ) : (
@@ -42,15 +53,14 @@ export function OwnMessage({ message, readerNames }) {
   );
 }
 
-function FailedMessage({ message }) {
+function FailedMessage({ message, onRetry }) {
   const { t } = useTranslation('messages');
-  const dispatch = useDispatch();
 
   useAnnouncement(t('notSent', { count: 1 }));
 
   return (
-    <Touchable style={styles.message} onPress={() => dispatch(outboxItemRetried(message.outboxKey))}>
-      <MessageBubble message={message} variant="failed" />
+    <Touchable style={styles.message} onPress={onRetry}>
+      <MessageContent message={message} variant="failed" />
       <StateLabel color="danger" icon="alert-circle" label={t('states.failed')} variant="chip" />
       {isRefusal(message.sendError) ? (
         <Text align="right" color="danger" style={styles.refusal} variant="metadata">

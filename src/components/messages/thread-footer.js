@@ -8,7 +8,7 @@ import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { makeStyles, SPACING } from '@/theme';
 
 /** Grows under the keyboard, so that the list shrinks. Screen's footer would slide over the newest messages. */
-export function ThreadFooter({ children }) {
+export function ThreadFooter({ children, style }) {
   const styles = useStyles();
   const bottomInset = useBottomInset();
   const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
@@ -17,7 +17,7 @@ export function ThreadFooter({ children }) {
   const spacerStyle = useAnimatedStyle(() => ({ height: Math.max(bottomInset, -keyboardOffset.value - tabBarHeight) }));
 
   return (
-    <View style={styles.footer}>
+    <View style={[styles.footer, style]}>
       <ScrollView
         bounces={false}
         contentContainerStyle={styles.content}

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { CardSegment } from '@/components/card-segment';
+import { CardList } from '@/components/card-list';
 import { LoadingPlaceholder } from '@/components/loading-placeholder';
 import { InboxRow } from '@/components/messages/inbox-row';
 import { NotificationPromptCard } from '@/components/notifications/notification-prompt-card';
-import { Screen, ScreenList } from '@/components/screen';
+import { Screen } from '@/components/screen';
 import { TabHeader } from '@/components/screen-header';
 import { SearchBox } from '@/components/search-box';
 import { StatusPlaceholder } from '@/components/status-placeholder';
@@ -17,7 +17,7 @@ import { selectInbox } from '@/store/inbox';
 import { selectHasLoadedPatients, selectHasLoadedSummaries } from '@/store/patients-slice';
 import { selectUserId } from '@/store/session-slice';
 import { createCaseloadSubscriptions } from '@/sync/subscriptions';
-import { MIN_TARGET_SIZE, SPACING } from '@/theme';
+import { SPACING } from '@/theme';
 import { containsSearchWords } from '@/utils/contains-search-words';
 
 /** The Messages tab of a provider: one row for each assigned patient's thread. */
@@ -44,16 +44,11 @@ export function InboxScreen() {
   return (
     <Screen header={header} isScrollable={!hasLoaded}>
       {hasLoaded ? (
-        <ScreenList
+        <CardList
           ListEmptyComponent={<EmptyInbox hasPatients={inbox.length > 0} />}
           ListHeaderComponent={<NotificationPromptCard style={styles.prompt} />}
           data={rows}
-          gap="none"
-          renderItem={({ index, item }) => (
-            <CardSegment isFirst={index === 0} isLast={index === rows.length - 1}>
-              <InboxRow row={item} today={today} />
-            </CardSegment>
-          )}
+          renderRow={(row) => <InboxRow row={row} today={today} />}
         />
       ) : (
         <LoadingPlaceholder label={t('loading')} />
@@ -83,5 +78,5 @@ function EmptyInbox({ hasPatients }) {
 
 const styles = StyleSheet.create({
   prompt: { marginBottom: SPACING.sm },
-  search: { marginBottom: SPACING.md, marginHorizontal: SPACING.md, minHeight: MIN_TARGET_SIZE },
+  search: { marginBottom: SPACING.sm, marginHorizontal: SPACING.md },
 });

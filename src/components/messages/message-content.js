@@ -15,7 +15,7 @@ const VARIANTS = {
 };
 
 /** `variant` is "received", "own" or "failed". A failed bubble is inside the retry button, so it holds no control. */
-export function MessageBubble({ message, variant }) {
+export function MessageContent({ message, variant }) {
   const colors = useColors();
   const { background, border, color } = VARIANTS[variant];
   const { body, kind } = message;
