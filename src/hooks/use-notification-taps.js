@@ -27,7 +27,10 @@ export function useNotificationTaps() {
 
     // Leaving the Call screen would hang up.
     if (data.userId === user.id && container.getCurrentRoute()?.name !== ROUTES.call) {
-      openNotificationScreen({ data, navigation, role: user.role, today: getLocalDate(clock.getTime()) });
+      const today = getLocalDate(clock.getTime());
+
+      // A stack that has just mounted stores its initial state after this effect, which would undo the navigation.
+      queueMicrotask(() => openNotificationScreen({ data, navigation, role: user.role, today }));
     }
   }, [clock, container, data, dispatch, navigation, user]);
 }

@@ -1,8 +1,11 @@
+import { getNotificationId } from '@bendwell/domain/notifications';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { AppState } from 'react-native';
 import { useSelector, useStore } from 'react-redux';
 
+import { reportError } from '@/errors/report-error';
+import { useServices } from '@/services/services-context';
 import { selectNewestSentAt } from '@/store/messages-slice';
 import { markThreadRead, selectHasLoadedCursors } from '@/store/read-cursors-slice';
 import { selectUnreadMessages } from '@/store/unread-messages';
@@ -10,11 +13,17 @@ import { subscribeToForeground } from '@/utils/subscribe-to-foreground';
 
 const HIDDEN_APP_STATES = ['background', 'inactive'];
 
+const removeThreadNotification = (services, patientId) =>
+  services.localNotifications
+    .cancelNotification(getNotificationId({ kind: 'newMessage', patientId }))
+    .catch((error) => reportError(services, error, 'notifications'));
+
 /**
- * Marks the thread read while isNewestShown, its screen is focused and the app is in the foreground.
- * Returns the id of the first message that was unread during this visit.
+ * Marks the thread read, and removes its notification, while isNewestShown, its screen is focused and the app is in
+ * the foreground. Returns the id of the first message that was unread during this visit.
  */
 export function useReadCursor(patientId, isNewestShown) {
+  const services = useServices();
   const store = useStore();
   const hasLoadedCursors = useSelector(selectHasLoadedCursors);
   const newestSentAt = useSelector((state) => selectNewestSentAt(state, patientId));
@@ -28,13 +37,14 @@ export function useReadCursor(patientId, isNewestShown) {
 
           setFirstUnreadId((currentId) => currentId ?? oldestUnreadId);
           store.dispatch(markThreadRead(patientId, newestSentAt));
+          removeThreadNotification(services, patientId);
         }
       }
 
       markIfShown();
 
       return subscribeToForeground(markIfShown);
-    }, [hasLoadedCursors, isNewestShown, newestSentAt, patientId, store]),
+    }, [hasLoadedCursors, isNewestShown, newestSentAt, patientId, services, store]),
   );
 
   useFocusEffect(useCallback(() => () => setFirstUnreadId(null), []));

@@ -1,9 +1,11 @@
 import { DAY_MS } from '@bendwell/domain/time';
 import { act, waitFor } from '@testing-library/react-native';
 
+import { openMessagesTab } from '../support/message-steps';
 import { createStubServices, openApp, setAppState } from '../support/open-app';
 import { renderApp } from '../support/render-app';
 import { buildCall } from '../support/sample-consultations';
+import { buildThread } from '../support/sample-messages';
 import { PATIENT_ID, TODAY, USER_IDS } from '../support/sample-study';
 
 const PROMPT_TITLE = 'Would you like reminders?';
@@ -23,7 +25,7 @@ const findComposer = (app) => app.findByLabelText('Write a message');
 const waitUntilRemoved = (app, text) => waitFor(() => expect(app.queryByText(text)).not.toBeOnTheScreen());
 
 describe('the prompt', () => {
-  it('asks for the permission, and reminders follow', async () => {
+  test('asks for the permission, and reminders follow', async () => {
     const app = await openApp('patient');
 
     expect(app.services.permissions.getStatus('notifications')).toBe('undetermined');
@@ -33,7 +35,7 @@ describe('the prompt', () => {
     await waitFor(() => expect(app.services.localNotifications.getScheduledNotifications()).toHaveLength(30));
   });
 
-  it('returns three days after "Not now"', async () => {
+  test('returns three days after "Not now"', async () => {
     const app = await openApp('patient');
 
     await app.pressControl('Not now');
@@ -59,7 +61,7 @@ describe('Settings', () => {
     return app;
   }
 
-  it.each([
+  test.each([
     ['patient', ['New messages', 'Call scheduled', 'Call reminder', 'Diary reminder']],
     ['family', ['New messages', 'Call scheduled', 'Call reminder']],
     ['provider', ['New messages', 'Call reminder']],
@@ -71,7 +73,7 @@ describe('Settings', () => {
     );
   });
 
-  it('sends a switch to the server', async () => {
+  test('sends a switch to the server', async () => {
     const app = await openSettings('provider');
 
     await app.pressControl('New messages', 'switch');
@@ -84,7 +86,7 @@ describe('Settings', () => {
     );
   });
 
-  it('links to system settings when the permission is denied', async () => {
+  test('links to system settings when the permission is denied', async () => {
     const app = await openSettings('provider', 'denied');
 
     await app.pressControl('Open phone settings');
@@ -92,7 +94,7 @@ describe('Settings', () => {
     expect(app.services.permissions.getSettingsOpenCount()).toBe(1);
   });
 
-  it('turns the switches on when the user returns with the permission granted', async () => {
+  test('turns the switches on when the user returns with the permission granted', async () => {
     const app = await openSettings('provider', 'denied');
 
     expect(app.getByLabelText('New messages')).not.toBeChecked();
@@ -120,11 +122,11 @@ describe('a tapped notification', () => {
     await app.findByLabelText('Settings');
   }
 
-  it.each(['patient', 'provider'])("opens the thread from a %s's closed app", async (role) => {
+  test.each(['patient', 'provider'])("opens the thread from a %s's closed app", async (role) => {
     expect(await findComposer(launchByTap(role, buildPush(role)))).toBeOnTheScreen();
   });
 
-  it('opens its screen after sign-in', async () => {
+  test('opens its screen after sign-in', async () => {
     const app = launchByTap(null, buildPush('patient'));
 
     await signInAs(app, 'patient');
@@ -132,7 +134,7 @@ describe('a tapped notification', () => {
     expect(await findComposer(app)).toBeOnTheScreen();
   });
 
-  it('is ignored when it is for another account', async () => {
+  test('is ignored when it is for another account', async () => {
     const app = await openApp('family');
 
     await tapPush(app, buildPush('patient'));
@@ -140,7 +142,7 @@ describe('a tapped notification', () => {
     expect(app.queryByLabelText('Write a message')).not.toBeOnTheScreen();
   });
 
-  it('opens its screen once when the system reports it again', async () => {
+  test('opens its screen once when the system reports it again', async () => {
     const app = launchByTap('patient', buildPush('patient'));
 
     await findComposer(app);
@@ -150,7 +152,7 @@ describe('a tapped notification', () => {
     expect(app.queryByLabelText('Write a message')).not.toBeOnTheScreen();
   });
 
-  it.each([
+  test.each([
     ['family', 'callScheduled'],
     ['provider', 'callReminder'],
   ])('opens Calls for the %s role from a %s push', async (role, kind) => {
@@ -159,7 +161,7 @@ describe('a tapped notification', () => {
     expect(await app.findByRole('heading', { name: 'Calls' })).toBeOnTheScreen();
   });
 
-  it.each([
+  test.each([
     [TODAY, 'Thursday 18 March'],
     ['2027-03-17', 'Wednesday 17 March'],
     ['2027-03-10', 'Thursday 18 March'],
@@ -172,7 +174,7 @@ describe('a tapped notification', () => {
     expect(app.getByText(expectedDate)).toBeOnTheScreen();
   });
 
-  it("opens today's form when yesterday's was left open", async () => {
+  test("opens today's form when yesterday's was left open", async () => {
     const app = await openApp('patient');
 
     await app.pressControl('Diary, Due');
@@ -184,7 +186,7 @@ describe('a tapped notification', () => {
     expect(app.getByLabelText('Minutes walked')).toBeOnTheScreen();
   });
 
-  it('does not hang up a call', async () => {
+  test('does not hang up a call', async () => {
     const app = await openApp('patient', buildCall('10:05'));
 
     await app.pressControl('Join call');
@@ -202,17 +204,27 @@ describe('a push in the foreground', () => {
     return services.localNotifications.getDisplayedNotifications();
   }
 
-  it('is displayed', async () => {
+  test('is displayed', async () => {
     const push = buildPush('provider');
 
     expect(await deliverPush(await openApp('provider'), push)).toMatchObject([push.notification]);
   });
 
-  it('is not displayed when it is for another account', async () => {
+  test('is removed when its thread is read', async () => {
+    const app = await openApp('patient');
+
+    await deliverPush(app, buildPush('patient'));
+    app.services.firebase.setDocuments(buildThread([{ body: 'How is the swelling?' }]));
+    await openMessagesTab(app);
+
+    await waitFor(() => expect(app.services.localNotifications.getDisplayedNotifications()).toEqual([]));
+  });
+
+  test('is not displayed when it is for another account', async () => {
     expect(await deliverPush(await openApp('provider'), buildPush('admin'))).toEqual([]);
   });
 
-  it('is not displayed while its thread is open', async () => {
+  test('is not displayed while its thread is open', async () => {
     const app = await openApp('provider');
 
     await tapPush(app, buildPush('provider'));
