@@ -10,7 +10,10 @@ import { useServices } from '@/services/services-context';
 import { selectIsOnline } from '@/store/connection-slice';
 import { useErrorToast } from '@/toast/toast-provider';
 
-/** Holds the camera and microphone only while isJoined. In the background the system withdraws the camera. */
+/**
+ * Holds the camera and microphone only while isJoined. In the background the system withdraws the camera.
+ * iOS Control Centre reports "inactive", and Android's permission prompt reports "background" before isJoined.
+ */
 function useCallSession(roomName, isJoined, onBackground) {
   const { callService } = useServices();
   const [callState, setCallState] = useState(IDLE_CALL_STATE);
@@ -36,7 +39,8 @@ function useCallSession(roomName, isJoined, onBackground) {
 
 /**
  * Joins on mount, once both permissions are granted. `phase` is "preparing", "joined" or "left". After leaving, only
- * joinCall() switches the camera on again, so that nobody is shown unawares.
+ * joinCall() switches the camera on again, so that nobody is shown unawares. isInterrupted is true when the background
+ * ended the latest join.
  */
 export function useCall(roomName) {
   const isOnline = useSelector(selectIsOnline);
@@ -45,7 +49,18 @@ export function useCall(roomName) {
   const microphone = usePermission('microphone');
   const showError = useErrorToast();
   const [phase, setPhase] = useState(isOnline ? 'preparing' : 'left');
-  const callState = useCallSession(roomName, phase === 'joined', () => setPhase('left'));
+  const [isInterrupted, setIsInterrupted] = useState(false);
+  const callState = useCallSession(roomName, phase === 'joined', interruptCall);
+
+  function interruptCall() {
+    setIsInterrupted(true);
+    setPhase('left');
+  }
+
+  function joinCall() {
+    setIsInterrupted(false);
+    setPhase('preparing');
+  }
 
   const { run: requestPermissions } = useAsyncAction(
     async () => setPhase((await camera.requestAccess()) && (await microphone.requestAccess()) ? 'joined' : 'left'),
@@ -71,8 +86,9 @@ export function useCall(roomName) {
   return {
     callState,
     deniedPermissionName: [camera.isDenied && 'camera', microphone.isDenied && 'microphone'].find(Boolean),
+    isInterrupted,
     isOnline,
-    joinCall: () => setPhase('preparing'),
+    joinCall,
     phase,
   };
 }

@@ -50,8 +50,6 @@ export function formatPatientTime(instant, patient) {
 export const getMember = (patient, userId) =>
   patient.membersByUserId[userId] ?? { displayName: i18n.t('roles.provider'), jobTitle: null, role: 'provider' };
 
-export const formatMemberRole = ({ jobTitle, role }) => jobTitle ?? i18n.t(`roles.${role}`);
-
 /** "Priya Nair, Physiotherapist" */
 export function formatProvider(patient, userId) {
   const { displayName, jobTitle } = getMember(patient, userId);

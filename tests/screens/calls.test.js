@@ -39,6 +39,12 @@ describe('Home', () => {
     expect(await app.findByText('Today at 14:30')).toBeOnTheScreen();
   });
 
+  test('offers a call whose Join has opened in place of an earlier one that nobody ended', async () => {
+    const app = await openApp('patient', { ...buildCall('09:15'), ...buildCall('10:05', { id: 'rebooked' }) });
+
+    expect(await app.findByText('Today at 10:05')).toBeOnTheScreen();
+  });
+
   test('listens to open consultations only', async () => {
     const app = await openApp('patient');
     const queries = app.services.firebase.getListeners().map(({ query }) => query);
@@ -103,7 +109,7 @@ describe('Calls for a patient and family', () => {
   test('a withdrawn patient cannot request', async () => {
     const app = await openCalls('patient', buildPatient({ status: 'withdrawn' }));
 
-    await app.findByText('There are no calls to show.');
+    await app.findByText('Calls can no longer be arranged.');
 
     expect(app.queryByText('Request consultation')).not.toBeOnTheScreen();
   });

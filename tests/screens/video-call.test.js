@@ -1,4 +1,6 @@
-import { waitFor } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
+
+import { IDLE_CALL_STATE } from '@/call/call-state';
 
 import { openApp, setAppState } from '../support/open-app';
 import { renderApp } from '../support/render-app';
@@ -113,6 +115,50 @@ test('after the background the camera stays off until Join is pressed', async ()
 
   expect(await app.findByText('You are not in the call')).toBeOnTheScreen();
   await expectDevicesReleased(app);
+});
+
+test('someone who returns from the background can rejoin', async () => {
+  const app = await joinAsPatient();
+
+  setAppState('background');
+  setAppState('active');
+  await app.pressControl('Rejoin call');
+
+  expect(await app.findByText(/^Connected/)).toBeOnTheScreen();
+});
+
+test('iOS Control Centre does not end the call', async () => {
+  const app = await joinAsPatient();
+
+  await act(async () => setAppState('inactive'));
+
+  expect(app.services.callService.getCall()).not.toBeNull();
+});
+
+test("Android's permission prompt, which reports the background, does not end the call", async () => {
+  const app = await openAppAtCallTime('patient');
+
+  jest.spyOn(app.services.permissions, 'requestPermission').mockImplementation(async () => {
+    setAppState('background');
+    setAppState('active');
+
+    return 'granted';
+  });
+  await app.pressControl('Join call');
+
+  expect(await app.findByText(/^Connected/)).toBeOnTheScreen();
+});
+
+test('the header names the relative while the provider has not joined', async () => {
+  const app = await openAppAtCallTime('patient');
+  const participants = [{ userId: 'helen', status: 'connected', stream: 'family' }];
+
+  jest.spyOn(app.services.callService, 'subscribeToCallState').mockImplementation((listener) => {
+    listener({ ...IDLE_CALL_STATE, participants, status: 'connected' });
+  });
+  await joinCall(app);
+
+  expect(app.getByRole('heading', { name: 'Helen Ellison' })).toBeOnTheScreen();
 });
 
 test('a recreated activity opens Home with no dead call', async () => {

@@ -8,11 +8,11 @@ import { Text } from '@/components/text';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { makeStyles, RADII, SPACING } from '@/theme';
-import { formatMemberRole } from '@/utils/format-consultation';
+import { describeRole } from '@/utils/describe-members';
 import { formatDuration } from '@/utils/format-duration';
 
 // The header does not scroll, so at the largest font it would leave no room for the picture.
-const MAX_FONT_SCALE = 1.3;
+const FONT_SCALE_LIMIT = 1.3;
 const ICONS_BY_STATUS = { connected: 'check-circle', connecting: 'sync', reconnecting: 'sync', waiting: 'timer-sand' };
 
 const getNextSecond = (now) => now + SECOND_MS;
@@ -34,11 +34,17 @@ export function CallHeader({ isOnline, member, status }) {
   return (
     <Row gap="xs" style={styles.header}>
       <Column flex={1}>
-        <Text color="onHeader" maxFontSizeMultiplier={MAX_FONT_SCALE} numberOfLines={2} role="heading" variant="title2">
+        <Text
+          color="onHeader"
+          maxFontSizeMultiplier={FONT_SCALE_LIMIT}
+          numberOfLines={2}
+          role="heading"
+          variant="title2"
+        >
           {member.displayName}
         </Text>
-        <Text color="onHeaderSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE} numberOfLines={1} variant="detail">
-          {formatMemberRole(member)}
+        <Text color="onHeaderSecondary" maxFontSizeMultiplier={FONT_SCALE_LIMIT} numberOfLines={1} variant="detail">
+          {describeRole(member)}
         </Text>
       </Column>
       <Row gap="xxs" style={styles.status}>

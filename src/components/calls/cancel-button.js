@@ -22,10 +22,7 @@ export function CancelButton({ consultation }) {
   async function sendCancellation() {
     await cancelConsultation(firebase, consultation.id);
     showToast(getText('done'));
-
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    navigation.goBack();
   }
 
   const { isBusy, run } = useAsyncAction(sendCancellation, { requiresConnection: true, onError: showError });

@@ -6,12 +6,14 @@ import { Column, Row } from '@/components/layout';
 import { StatusChip } from '@/components/status-chip';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { SPACING } from '@/theme';
 import { getConsultationDate } from '@/utils/format-consultation';
 import { formatDate } from '@/utils/format-dates';
 
 /** A date block beside a consultation's text, spoken as one sentence. `chip` has the props of a StatusChip. */
 export function ConsultationRow({ chip, consultation, details, overline, title, today, onPress }) {
+  const isNarrow = useIsNarrow();
   const Container = onPress ? Touchable : View;
   const date = getConsultationDate(consultation);
   const scheduledTone = date === today ? 'solid' : 'primary';
@@ -37,7 +39,7 @@ export function ConsultationRow({ chip, consultation, details, overline, title, 
           </Row>
         ) : null}
       </Column>
-      {onPress ? <Icon color="textSecondary" name="chevron-right" /> : null}
+      {onPress && !isNarrow ? <Icon color="textSecondary" name="chevron-right" /> : null}
     </Container>
   );
 }

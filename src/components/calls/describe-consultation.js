@@ -24,7 +24,7 @@ const CHIPS_BY_STATUS = {
 };
 
 /** Returns the props of the consultation's StatusChip. */
-export function describeStatus(consultation, now) {
+function describeStatus(consultation, now) {
   if (!canJoin(consultation, now)) {
     return { ...CHIPS_BY_STATUS[consultation.status], label: t(`chips.${consultation.status}`) };
   }

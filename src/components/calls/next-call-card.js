@@ -21,12 +21,17 @@ import { formatPatientTime, formatProvider } from '@/utils/format-consultation';
 import { formatDay, formatTime } from '@/utils/format-dates';
 import { getLocalDate } from '@/utils/local-dates';
 
+// A call that nobody has ended stays open after its endAt, and must not hide a later one whose Join has opened.
+const findNextCall = (calls, now) =>
+  calls.find((call) => canJoin(call, now) && now < call.endAt) ??
+  calls.find((call) => getStatusAt(call, now) === 'scheduled');
+
 export function NextCallCard({ patient }) {
   const { t } = useTranslation('calls');
   const navigation = useNavigation();
   const now = useCurrentTime();
   const hasLoaded = useSelector(selectHasLoadedConsultations);
-  const call = useSelector(selectOwnScheduledCalls).find((candidate) => getStatusAt(candidate, now) === 'scheduled');
+  const call = findNextCall(useSelector(selectOwnScheduledCalls), now);
 
   const openCalls = () => navigation.navigate(ROUTES.calls);
 

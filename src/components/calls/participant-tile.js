@@ -9,7 +9,7 @@ import { useServices } from '@/services/services-context';
 import { makeStyles, RADII, SPACING } from '@/theme';
 
 // A tile does not scroll.
-const MAX_FONT_SCALE = 1.3;
+const FONT_SCALE_LIMIT = 1.3;
 
 export function ParticipantTile({ isMirrored, isMuted, isOverlay = false, name, stream }) {
   const { t } = useTranslation('calls');
@@ -28,7 +28,7 @@ export function ParticipantTile({ isMirrored, isMuted, isOverlay = false, name, 
         {isMuted ? <Icon color="accentLight" name="microphone-off" size={16} /> : null}
         <Text
           color="onHeader"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={FONT_SCALE_LIMIT}
           numberOfLines={1}
           variant={isOverlay ? 'badge' : 'chip'}
         >
@@ -51,13 +51,13 @@ export function PendingTile({ displayName, message, title }) {
       <Text
         align="center"
         color="onHeader"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={FONT_SCALE_LIMIT}
         variant={message ? 'title2' : 'bodyStrong'}
       >
         {title}
       </Text>
       {message ? (
-        <Text align="center" color="onHeaderSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.message}>
+        <Text align="center" color="onHeaderSecondary" maxFontSizeMultiplier={FONT_SCALE_LIMIT} style={styles.message}>
           {message}
         </Text>
       ) : null}

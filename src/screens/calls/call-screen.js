@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button';
-import { ActiveCall } from '@/components/calls/active-call';
+import { OngoingCall } from '@/components/calls/ongoing-call';
 import { PermissionNotice } from '@/components/permission-notice';
 import { Screen, ScreenScrollView } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
@@ -39,11 +39,11 @@ export function CallScreen({ navigation, route }) {
 function OpenCall({ call, patient, onEnd }) {
   const { t } = useTranslation('calls');
   const navigation = useNavigation();
-  const { callState, deniedPermissionName, isOnline, joinCall, phase } = useCall(call.roomName);
+  const { callState, deniedPermissionName, isInterrupted, isOnline, joinCall, phase } = useCall(call.roomName);
 
   if (phase !== 'left' && callState.status !== 'failed') {
     return (
-      <ActiveCall
+      <OngoingCall
         call={call}
         callState={callState}
         isOnline={isOnline}
@@ -78,9 +78,11 @@ function OpenCall({ call, patient, onEnd }) {
     );
   }
 
+  const context = isInterrupted ? 'interrupted' : undefined;
+
   return (
-    <CallMessage icon="video-outline" message={t('call.readyMessage')} title={t('call.readyTitle')}>
-      <Button icon="video" title={t('join')} onPress={joinCall} />
+    <CallMessage icon="video-outline" message={t('call.readyMessage', { context })} title={t('call.readyTitle')}>
+      <Button icon="video" title={t('join', { context })} onPress={joinCall} />
     </CallMessage>
   );
 }

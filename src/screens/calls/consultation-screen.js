@@ -19,7 +19,8 @@ import { StatusPlaceholder } from '@/components/status-placeholder';
 import { Text } from '@/components/text';
 import { useOpenConsultation } from '@/hooks/use-open-consultation';
 import { selectUser } from '@/store/session-slice';
-import { formatMemberRole, getMember } from '@/utils/format-consultation';
+import { describeRole } from '@/utils/describe-members';
+import { getMember } from '@/utils/format-consultation';
 import { getLocalDate } from '@/utils/local-dates';
 
 const TIP_NAMES = ['light', 'clothes', 'phone'];
@@ -30,11 +31,15 @@ export function ConsultationScreen({ navigation, route }) {
   const { role } = useSelector(selectUser);
   const canCancel = openConsultation !== null && canRoleTransition(role, 'cancel');
 
+  const header = (
+    <ScreenHeader
+      subtitle={role === 'provider' ? openConsultation?.patient.displayName : null}
+      title={t('detail.title', { context: openConsultation?.consultation.status })}
+    />
+  );
+
   return (
-    <Screen
-      footer={canCancel ? <CancelButton consultation={openConsultation.consultation} /> : null}
-      header={<ScreenHeader title={t('detail.title', { context: openConsultation?.consultation.status })} />}
-    >
+    <Screen footer={canCancel ? <CancelButton consultation={openConsultation.consultation} /> : null} header={header}>
       {openConsultation ? (
         <ConsultationDetail {...openConsultation} isPatient={role === 'patient'} />
       ) : (
@@ -110,7 +115,7 @@ function Attendees({ call, patient }) {
               key={userId}
               accessible
               leading={<Avatar name={member.displayName} />}
-              subtitle={formatMemberRole(member)}
+              subtitle={describeRole(member)}
               title={member.displayName}
             />
           );

@@ -3,10 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { declineConsultation } from '@/api/consultations-api';
-import { CallFormScreen } from '@/components/calls/call-form-screen';
 import { RequestCard } from '@/components/calls/request-card';
 import { AssignedPatientGuard } from '@/components/patients/assigned-patient-guard';
 import { FormInput } from '@/forms/form-input';
+import { FormScreen } from '@/forms/form-screen';
 import { useDiscardPrompt } from '@/forms/use-discard-prompt';
 import { useValidatedForm } from '@/forms/use-validated-form';
 import { useToday } from '@/hooks/use-today';
@@ -46,7 +46,7 @@ function DeclineForm({ patient, request }) {
   const disablePrompt = useDiscardPrompt(form.formState.isDirty);
 
   return (
-    <CallFormScreen submitLabel={t('decline.submit')} title={t('decline.title')} validatedForm={declineForm}>
+    <FormScreen submitLabel={t('decline.submit')} title={t('decline.title')} validatedForm={declineForm}>
       <RequestCard patient={patient} request={request} today={today} />
       <FormInput
         control={control}
@@ -55,6 +55,6 @@ function DeclineForm({ patient, request }) {
         multiline
         name="declineNote"
       />
-    </CallFormScreen>
+    </FormScreen>
   );
 }

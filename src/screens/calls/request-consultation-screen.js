@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { requestConsultation } from '@/api/consultations-api';
-import { CallFormScreen } from '@/components/calls/call-form-screen';
 import { Notice } from '@/components/notice';
 import { Text } from '@/components/text';
 import { FormChoiceGroup } from '@/forms/form-choice-group';
 import { FormDateTimeInput } from '@/forms/form-date-time-input';
 import { FormInput } from '@/forms/form-input';
+import { FormScreen } from '@/forms/form-screen';
 import { useDiscardPrompt } from '@/forms/use-discard-prompt';
 import { useRequestId } from '@/forms/use-request-id';
 import { useValidatedForm } from '@/forms/use-validated-form';
@@ -52,7 +52,7 @@ export function RequestConsultationScreen({ navigation }) {
   }));
 
   return (
-    <CallFormScreen submitLabel={t('request.submit')} title={t('request.title')} validatedForm={requestForm}>
+    <FormScreen submitLabel={t('request.submit')} title={t('request.title')} validatedForm={requestForm}>
       <Text color="textSecondary">{t('request.intro')}</Text>
       <FormDateTimeInput
         control={control}
@@ -70,6 +70,6 @@ export function RequestConsultationScreen({ navigation }) {
       />
       <FormInput control={control} label={t('request.reason')} multiline name="reason" />
       {studySettings ? <Notice icon="phone-outline" message={t('request.urgent', { replace: studySettings })} /> : null}
-    </CallFormScreen>
+    </FormScreen>
   );
 }

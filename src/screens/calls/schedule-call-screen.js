@@ -6,12 +6,12 @@ import { useSelector } from 'react-redux';
 
 import { getStartInstant } from '@/call/schedule-form';
 import { BookedCalls } from '@/components/calls/booked-calls';
-import { CallFormScreen } from '@/components/calls/call-form-screen';
 import { RequestCard } from '@/components/calls/request-card';
 import { PickerBox } from '@/components/input-box';
 import { FormChoiceGroup } from '@/forms/form-choice-group';
 import { FormDateTimeInput } from '@/forms/form-date-time-input';
 import { FormField } from '@/forms/form-field';
+import { FormScreen } from '@/forms/form-screen';
 import { useScheduleForm } from '@/hooks/use-schedule-form';
 import { useToday } from '@/hooks/use-today';
 import { ROUTES } from '@/navigation/routes';
@@ -36,7 +36,7 @@ export function ScheduleCallScreen({ navigation, route }) {
   }));
 
   return (
-    <CallFormScreen submitLabel={t('schedule.submit')} title={t('schedule.title')} validatedForm={scheduleForm}>
+    <FormScreen submitLabel={t('schedule.submit')} title={t('schedule.title')} validatedForm={scheduleForm}>
       {request && patient ? (
         <RequestCard patient={patient} request={request} today={today} />
       ) : (
@@ -64,7 +64,7 @@ export function ScheduleCallScreen({ navigation, route }) {
         options={durationOptions}
       />
       <BookedCalls date={date} patientId={patientId} />
-    </CallFormScreen>
+    </FormScreen>
   );
 }
 

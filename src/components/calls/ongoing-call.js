@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 
-import { CallControls } from '@/components/calls/call-controls';
 import { CallHeader } from '@/components/calls/call-header';
+import { CallToolbar } from '@/components/calls/call-toolbar';
 import { LeaveCallDialog } from '@/components/calls/leave-call-dialog';
 import { ParticipantGrid } from '@/components/calls/participant-grid';
 import { Column } from '@/components/layout';
@@ -14,13 +14,21 @@ import { selectUser } from '@/store/session-slice';
 import { useColors } from '@/theme';
 import { getMember } from '@/utils/format-consultation';
 
-export function ActiveCall({ call, callState, isOnline, patient, onEnd, onLeave }) {
+/** Returns counterpartId, unless only other people have joined: "Connected" must not name someone who is absent. */
+function getHeaderUserId(participants, counterpartId) {
+  const participant = participants.find(({ userId }) => userId === counterpartId) ?? participants[0];
+
+  return participant?.userId ?? counterpartId;
+}
+
+export function OngoingCall({ call, callState, isOnline, patient, onEnd, onLeave }) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const { role } = useSelector(selectUser);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const canEndCall = canRoleTransition(role, 'complete');
   const counterpartId = role === 'provider' ? patient.userId : call.providerUserId;
+  const headerMember = getMember(patient, getHeaderUserId(callState.participants, counterpartId));
   // The service is idle while the permissions are being checked.
   const status = callState.status === 'idle' ? 'connecting' : callState.status;
 
@@ -35,9 +43,9 @@ export function ActiveCall({ call, callState, isOnline, patient, onEnd, onLeave 
       flex={1}
       style={{ backgroundColor: colors.callBackground, paddingBottom: insets.bottom, paddingTop: insets.top }}
     >
-      <CallHeader isOnline={isOnline} member={getMember(patient, counterpartId)} status={status} />
+      <CallHeader isOnline={isOnline} member={headerMember} status={status} />
       <ParticipantGrid callState={callState} counterpartId={counterpartId} patient={patient} />
-      <CallControls callState={callState} onHangUp={canEndCall ? openDialog : onLeave} />
+      <CallToolbar callState={callState} onHangUp={canEndCall ? openDialog : onLeave} />
       {isDialogOpen ? (
         <LeaveCallDialog
           call={call}

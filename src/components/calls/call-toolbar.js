@@ -16,13 +16,13 @@ const BUTTON_VARIANTS = {
   normal: { background: 'callControl', color: 'onHeader' },
 };
 
-export function CallControls({ callState: { isMuted, localStream }, onHangUp }) {
+export function CallToolbar({ callState: { isMuted, localStream }, onHangUp }) {
   const { t } = useTranslation('calls');
   const { callService } = useServices();
   const { run: flipCamera } = useAsyncAction(callService.flipCamera, { onError: useErrorToast() });
 
   return (
-    <Row align="flex-start" style={styles.controls}>
+    <Row align="flex-start" style={styles.toolbar}>
       <CallActionButton
         disabled={!localStream}
         icon={isMuted ? 'microphone-off' : 'microphone'}
@@ -60,5 +60,5 @@ function CallActionButton({ disabled, icon, label, variant = 'normal', onPress }
 const styles = StyleSheet.create({
   button: { alignItems: 'center', flex: 1, gap: 6 },
   circle: { borderRadius: RADII.pill, height: 68, width: 68 },
-  controls: { paddingBottom: SPACING.xs, paddingHorizontal: SPACING.xs, paddingTop: SPACING.lg },
+  toolbar: { paddingBottom: SPACING.xs, paddingHorizontal: SPACING.xs, paddingTop: SPACING.lg },
 });
