@@ -1,3 +1,5 @@
+import { editSnapshots } from '../edit-snapshots.mjs';
+import { lengthenTexts } from '../lengthen-texts.mjs';
 import { pressInOrder } from '../press-in-order.mjs';
 
 const MESSAGES_TAB = ['Messages', 'tab'];
@@ -26,6 +28,24 @@ async function recordVoice(phone) {
   await phone.waitForText('0:04');
 }
 
+const openInbox = pressInOrder(MESSAGES_TAB, 'Not now');
+
+const createEditedScene = ({ editDocuments, login = 'patient', name, steps = pressInOrder(MESSAGES_TAB) }) => ({
+  name,
+  login: null,
+  async steps(phone) {
+    await editSnapshots(phone.page, editDocuments);
+    await phone.signIn(login);
+    await steps(phone);
+  },
+});
+
+const convertAttachmentsToVideos = (documents) =>
+  documents.map((entry) => (entry.senderId && entry.mediaKey ? { ...entry, kind: 'video', durationSec: 24 } : entry));
+
+const completePatients = (documents) =>
+  documents.map((entry) => (entry.studyId ? { ...entry, status: 'completed' } : entry));
+
 export const scenes = [
   { name: 'thread', steps: pressInOrder(MESSAGES_TAB) },
   { name: 'thread-family', login: 'family', steps: pressInOrder(MESSAGES_TAB) },
@@ -33,6 +53,19 @@ export const scenes = [
   { name: 'loading', fault: { kind: 'stall', pattern: '/messages' }, steps: pressInOrder(MESSAGES_TAB) },
   { name: 'empty', login: 'norma.whitfield@bendwell.test', steps: pressInOrder(MESSAGES_TAB) },
   { name: 'read-only', login: 'stanley.hughes@bendwell.test', steps: pressInOrder(MESSAGES_TAB) },
+  {
+    name: 'read-only-draft',
+    async steps(phone) {
+      await writeMessage(phone, 'Thank you all for your help over these twelve weeks.');
+      await editSnapshots(phone.page, completePatients);
+      // Signing in again opens new listeners, and keeps the draft.
+      await phone.page.evaluate(() => window.bendwell.services.firebase.signOut());
+      await phone.signIn('patient');
+      await phone.pressControl(...MESSAGES_TAB);
+    },
+  },
+  createEditedScene({ name: 'thread-long-text', editDocuments: lengthenTexts }),
+  createEditedScene({ name: 'thread-videos', editDocuments: convertAttachmentsToVideos }),
   {
     name: 'offline-failed',
     async steps(phone) {
@@ -77,6 +110,7 @@ export const scenes = [
   },
   { name: 'photo-viewer', steps: pressInOrder(MESSAGES_TAB, 'Open photo') },
   { name: 'video-viewer', steps: pressInOrder(...ATTACH, 'Choose a video', 'Play video') },
-  { name: 'inbox', login: 'provider', steps: pressInOrder(MESSAGES_TAB) },
+  { name: 'inbox', login: 'provider', steps: openInbox },
+  createEditedScene({ name: 'inbox-long-text', editDocuments: lengthenTexts, login: 'provider', steps: openInbox }),
   { name: 'thread-provider', login: 'provider', steps: pressInOrder(MESSAGES_TAB, 'Dennis Hartley') },
 ].map((scene) => ({ login: 'patient', fault: STALL_CURSOR_WRITES, ...scene }));
