@@ -26,6 +26,18 @@ const READINGS = {
   ...buildReading(TODAY, 140, { discardedAt: Date.parse(`${TODAY}T09:01+01:00`) }),
 };
 
+/** Measures a bend that the server refuses, and opens Progress. */
+async function refuseReading() {
+  const app = await openApp('patient');
+
+  app.services.firebase.writeDocument.mockRejectedValue(createError('permission-denied'));
+  await measureBend(app, 90);
+  await app.pressControl('See my progress');
+  await app.findByLabelText(/^Right knee bend chart/);
+
+  return app;
+}
+
 test('Home shows the latest reading that was not discarded', async () => {
   const app = await openApp('patient', READINGS);
 
@@ -61,14 +73,17 @@ test('Progress invites a first measurement', async () => {
 });
 
 test('Progress reports a reading that the server refused', async () => {
-  const app = await openApp('patient');
-
-  app.services.firebase.writeDocument.mockRejectedValue(createError('permission-denied'));
-  await measureBend(app, 90);
-  await app.pressControl('See my progress');
-  await app.findByLabelText(/^Right knee bend chart/);
+  const app = await refuseReading();
 
   expect(await app.findByText('A knee reading was not sent')).toBeOnTheScreen();
+});
+
+test('Home’s spoken label says that a refused reading was not sent', async () => {
+  const app = await refuseReading();
+
+  await app.pressControl('Home', 'tab');
+
+  expect(await app.findByLabelText('Right knee bend: 90°, measured today. Not sent')).toBeOnTheScreen();
 });
 
 test('the provider’s table gives extension in words, at the patient’s time of day', async () => {

@@ -55,6 +55,18 @@ export const scenes = [
   createAttemptScene('out-of-range', 'Bend', [ZERO_POSE, [170, 9000]]),
   createAttemptScene('no-hold', 'Bend', [[0, 66_000]]),
   {
+    name: 'interrupted',
+    login: 'patient',
+    async steps(preview) {
+      await measureKnee(preview, 'Bend', [ZERO_POSE]);
+      await preview.page.evaluate(() => {
+        Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+        document.dispatchEvent(new Event('visibilitychange'));
+      });
+      await preview.waitForText('Measuring stopped');
+    },
+  },
+  {
     name: 'no-sensor',
     login: 'patient',
     async steps(preview) {

@@ -85,5 +85,12 @@ function FirstReadingCard({ knee, onMeasure }) {
 const styles = StyleSheet.create({
   card: { paddingBottom: SPACING.sm, paddingTop: SPACING.xxs },
   figure: { borderRadius: RADII.control, height: 180 },
-  selector: { alignItems: 'center', flexDirection: 'row', marginBottom: -SPACING.sm, minHeight: MIN_TARGET_SIZE },
+  // zIndex keeps the summary, which the negative margin pulls up, from covering part of the target.
+  selector: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    marginBottom: -SPACING.sm,
+    minHeight: MIN_TARGET_SIZE,
+    zIndex: 1,
+  },
 });

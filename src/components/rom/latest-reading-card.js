@@ -30,12 +30,13 @@ export function LatestReadingCard({ patient, today }) {
   const series = seriesByKey[getSeriesKey(reading)];
   const seriesName = t(`series.${series.key}`);
   const day = formatDayInSentence(createPoint(reading).date, today);
+  const { syncState } = reading;
 
   return (
     <GlanceCard
-      detail={reading.syncState === 'failed' ? t('syncStates.failed') : t('glance.measured', { day })}
+      detail={syncState === 'failed' ? t('syncStates.failed') : t('glance.measured', { day })}
       icon="angle-acute"
-      label={t('glance.label', { angle: formatAngle(reading), day, series: seriesName })}
+      label={t('glance.label', { angle: formatAngle(reading), context: syncState, day, series: seriesName })}
       title={reading.knee === patient.knee ? t('glance.title', { context: reading.motion }) : seriesName}
       onPress={() => navigation.navigate(ROUTES.progress, { seriesKey: series.key })}
     >

@@ -29,17 +29,17 @@ export function MeasureScreen({ navigation, route }) {
   }
 
   if (!canRecord) {
+    const footer = <Button title={t('seeProgress')} onPress={() => openTab(navigation, ROUTES.progress)} />;
+
     return (
-      <Screen header={<ScreenHeader title={t('title')} />}>
+      <Screen footer={footer} header={<ScreenHeader title={t('title')} />}>
         <ReadOnlyNotice patient={patient} />
         <StatusPlaceholder
           icon="lock-outline"
           illustration="seated"
           message={t('readOnlyAccount.message')}
           title={t('readOnlyAccount.title')}
-        >
-          <Button title={t('seeProgress')} onPress={() => openTab(navigation, ROUTES.progress)} />
-        </StatusPlaceholder>
+        />
       </Screen>
     );
   }
@@ -75,13 +75,9 @@ function Measurement({ initialSelection, patient, onSaved }) {
     );
   }
 
-  return (
-    <Screen header={header}>
-      {stage === 'review' ? (
-        <ReadingReview reading={reading} saveAction={saveAction} onCancel={showSetup} />
-      ) : (
-        <AttemptFailure motion={selection.motion} outcome={stage} onRetry={showSetup} />
-      )}
-    </Screen>
+  return stage === 'review' ? (
+    <ReadingReview header={header} reading={reading} saveAction={saveAction} onCancel={showSetup} />
+  ) : (
+    <AttemptFailure header={header} motion={selection.motion} outcome={stage} onRetry={showSetup} />
   );
 }
