@@ -3,7 +3,7 @@ import { AppError } from '@/errors/app-error';
 export const STALL_TIMEOUT_MS = 30_000;
 
 // S3 reports an idle upload as 400. 409 and 412 mean that an earlier attempt stored the file, which a retry detects.
-const RETRYABLE_CLIENT_STATUSES = [400, 408, 409, 412, 429];
+const TRANSIENT_STATUS_CODES = [400, 408, 409, 412, 429];
 
 /** Settles like `promise`, or rejects with code "cancelled" as soon as `signal` aborts. */
 export function rejectOnAbort(promise, signal) {
@@ -61,7 +61,7 @@ export async function runTransfer(startTransfer, { onProgress, signal } = {}) {
 export function requireSuccessStatus(status) {
   const message = `The object store responded with status ${status}`;
 
-  if (status >= 500 || RETRYABLE_CLIENT_STATUSES.includes(status)) {
+  if (status >= 500 || TRANSIENT_STATUS_CODES.includes(status)) {
     throw new AppError('unavailable', message, { reason: 'media.storeUnavailable' });
   }
 

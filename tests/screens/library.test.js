@@ -56,7 +56,7 @@ test('an empty section says what will appear there', async () => {
 test('a search without a match says so', async () => {
   const app = await openLibrary('provider');
 
-  await app.enterText('Search the exercise library', 'lunges');
+  await app.enterText('Search exercises', 'lunges');
 
   expect(await app.findByText('Nothing matches')).toBeOnTheScreen();
 });

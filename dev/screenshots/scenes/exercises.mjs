@@ -1,3 +1,4 @@
+import { createOverrideScene } from '../override-documents.mjs';
 import { pressInOrder } from '../press-in-order.mjs';
 
 const DAY_MS = 86_400_000;
@@ -39,9 +40,11 @@ const restartAtRep = (repIndex) => async (preview) => {
 const openList = pressInOrder(EXERCISES_TAB);
 const openVideo = pressInOrder(EXERCISES_TAB, HEEL_SLIDES);
 
-async function markAllDone({ pressControl }) {
+async function markAllDone({ page, pressControl }) {
   for (const name of ['Heel slides', 'Seated knee bend', 'Sit to stand']) {
     await pressControl(`Mark as done: ${name}`);
+    // A press straight after another counts as a double press.
+    await page.evaluate(() => window.bendwell.services.clock.advanceTime(1000));
   }
 }
 
@@ -76,6 +79,7 @@ const patientScenes = [
   { name: 'list-loading', fault: { kind: 'stall', pattern: 'plans' }, steps: openList },
   { name: 'list-offline', steps: runInOrder(disconnect, openList, pressInOrder('Download: Heel slides')) },
   { name: 'list-all-done', steps: runInOrder(disconnect, openList, markAllDone) },
+  { name: 'list-clear-sets', steps: pressInOrder(EXERCISES_TAB, /^Undo/) },
   { name: 'list-other-day', steps: pressInOrder(EXERCISES_TAB, ['Monday', 'tab']) },
   { name: 'download-slow', steps: runInOrder(setMediaMode('slow'), openList, pressInOrder('Download all')) },
   {
@@ -116,7 +120,25 @@ const patientScenes = [
   },
 ];
 
+const LONG_ITEM = {
+  name: 'Seated knee extension with a resistance band and slow lowering',
+  instructions: 'Sit well back on a firm chair with the band looped around your ankle and the opposite chair leg.',
+  note: 'Use the yellow band this week. If the back of your knee aches for more than an hour afterwards, leave it off.',
+  sets: 10,
+  reps: 50,
+  holdSec: 120,
+  timesPerDay: 5,
+};
+const LONG_ITEMS = ['heel-slides', 'sit-to-stand'].map((id) => ({ ...LONG_ITEM, exerciseId: id, id }));
+
+const longTextScenes = [
+  { name: 'list-long-text', steps: openList },
+  { name: 'video-long-text', steps: pressInOrder(EXERCISES_TAB, 'See how to do') },
+  { name: 'guided-long-text', steps: pressInOrder(EXERCISES_TAB, /^Start: /, 'I’m ready', 'Pause') },
+].map((scene) => createOverrideScene({ ...scene, login: 'patient', overrides: { plans: { items: LONG_ITEMS } } }));
+
 export const scenes = [
+  ...longTextScenes,
   ...patientScenes.map((scene) => ({ ...scene, login: 'patient' })),
   { name: 'list-family', login: 'family', steps: openList },
   { name: 'list-no-plan', login: 'norma.whitfield@bendwell.test', steps: openList },

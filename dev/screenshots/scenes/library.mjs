@@ -1,3 +1,4 @@
+import { createOverrideScene } from '../override-documents.mjs';
 import { pressInOrder } from '../press-in-order.mjs';
 
 const LIBRARY_TAB = ['Library', 'tab'];
@@ -18,7 +19,28 @@ const createUploadScene = (mode, expectedText) => ({
   },
 });
 
+async function searchWithoutMatch({ page, pressControl }) {
+  await pressControl(...LIBRARY_TAB);
+  await page.getByLabel('Search exercises').fill('Lunges');
+}
+
+const ARCHIVED = { exercises: { isArchived: true } };
+const LONG_NAME = 'Seated knee extension with a resistance band and slow lowering';
+
+const overrideScenes = [
+  { name: 'exercises-empty', overrides: { exercises: null }, steps: pressInOrder(LIBRARY_TAB) },
+  { name: 'exercises-archived', overrides: ARCHIVED, steps: pressInOrder(LIBRARY_TAB) },
+  { name: 'exercise-archived', overrides: ARCHIVED, steps: pressInOrder(LIBRARY_TAB, 'Heel slides') },
+  {
+    name: 'exercises-long-text',
+    overrides: { exercises: { name: LONG_NAME, posterKey: null, videoKey: null } },
+    steps: pressInOrder(LIBRARY_TAB),
+  },
+].map((scene) => createOverrideScene({ ...scene, login: 'admin' }));
+
 export const scenes = [
+  ...overrideScenes,
+  { name: 'exercises-no-match', steps: searchWithoutMatch },
   { name: 'exercises', steps: pressInOrder(LIBRARY_TAB) },
   { name: 'exercise', steps: pressInOrder(LIBRARY_TAB, 'Heel slides') },
   { name: 'exercise-read-only', login: 'provider', steps: pressInOrder(LIBRARY_TAB, 'Heel slides') },

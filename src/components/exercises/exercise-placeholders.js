@@ -9,6 +9,7 @@ import { LoadingPlaceholder, Skeleton, SkeletonCard } from '@/components/loading
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
 import { StatusPlaceholder } from '@/components/status-placeholder';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { openTab } from '@/navigation/open-tab';
 import { ROUTES } from '@/navigation/routes';
 import { formatDate } from '@/utils/format-dates';
@@ -42,18 +43,19 @@ export function ExercisesSkeleton() {
 export function NoPlanPlaceholder({ patient, role }) {
   const { t } = useTranslation('exercises');
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const context = isReadOnly(patient) ? 'readOnly' : role;
 
   return (
     <StatusPlaceholder
       icon="clipboard-text-clock-outline"
-      illustration="seated"
+      illustration={isNarrow ? null : 'seated'}
       message={t('noPlan.message', { context, name: getFirstName(patient.displayName) })}
       title={t('noPlan.title', { context })}
     >
       {isReadOnly(patient) ? null : (
         <Button
-          icon="message-text-outline"
+          icon={isNarrow ? null : 'message-text-outline'}
           title={t('noPlan.sendMessage', { context })}
           onPress={() => openTab(navigation, ROUTES.messages)}
         />

@@ -8,21 +8,23 @@ import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { useDayPlan } from '@/hooks/use-day-plan';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { makeStyles, MIN_TARGET_SIZE, RADII, SPACING } from '@/theme';
 import { formatDate } from '@/utils/format-dates';
 
 const ICONS_BY_PROGRESS = { all: 'check-circle', none: 'circle-outline', some: 'circle-slice-3' };
 const MIDWEEK_INDEX = 3;
 
-/** Seven full-size targets are wider than the smallest phones, where the row scrolls to today's end of the week. */
+/** Seven full-size targets are wider than the smallest phones, where the row scrolls to show selectedDate. */
 export function WeekSelector({ patientId, selectedDate, today, onSelect }) {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const scrollViewRef = useRef(null);
   const monday = moment(today).startOf('isoWeek').format(DATE_FORMAT);
   const dates = Array.from({ length: 7 }, (_, index) => addDays(monday, index));
 
-  function revealToday() {
-    if (dates.indexOf(today) > MIDWEEK_INDEX) {
+  function revealSelectedDate() {
+    if (dates.indexOf(selectedDate) > MIDWEEK_INDEX) {
       scrollViewRef.current?.scrollToEnd({ animated: false });
     }
   }
@@ -31,11 +33,11 @@ export function WeekSelector({ patientId, selectedDate, today, onSelect }) {
     <ScrollView
       ref={scrollViewRef}
       alwaysBounceHorizontal={false}
-      contentContainerStyle={styles.week}
+      contentContainerStyle={[styles.week, isNarrow && styles.narrowWeek]}
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
-      onContentSizeChange={revealToday}
+      onContentSizeChange={revealSelectedDate}
     >
       {dates.map((date) => (
         <DayCell
@@ -94,6 +96,7 @@ const useStyles = makeStyles(({ colors }) => ({
     minHeight: 76,
     width: MIN_TARGET_SIZE,
   },
+  narrowWeek: { paddingHorizontal: SPACING.xxs },
   selectedCell: { backgroundColor: colors.onHeader },
   week: { flexGrow: 1, paddingBottom: SPACING.sm, paddingHorizontal: SPACING.sm },
 }));

@@ -42,7 +42,7 @@ export function LibraryList({ getSearchTexts, hasLoaded, isActive, items, render
 
   return (
     <ScreenList
-      ListEmptyComponent={<EmptyState hasItems={items.length > 0} hasLoaded={hasLoaded} section={section} />}
+      ListEmptyComponent={<ListPlaceholder hasItems={items.length > 0} hasLoaded={hasLoaded} section={section} />}
       ListHeaderComponent={items.length > 0 ? searchBox : null}
       data={rows}
       gap="none"
@@ -51,7 +51,7 @@ export function LibraryList({ getSearchTexts, hasLoaded, isActive, items, render
   );
 }
 
-function EmptyState({ hasItems, hasLoaded, section }) {
+function ListPlaceholder({ hasItems, hasLoaded, section }) {
   const { t } = useTranslation('library');
 
   if (!hasLoaded) {

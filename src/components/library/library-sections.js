@@ -6,7 +6,7 @@ import { ExercisePicture } from '@/components/exercises/exercise-picture';
 import { ResourcePicture } from '@/components/learn/resource-picture';
 import { LibraryList } from '@/components/library/library-list';
 import { ListRow } from '@/components/list-row';
-import { StatusChip } from '@/components/status-chip';
+import { Text } from '@/components/text';
 import { ROUTES } from '@/navigation/routes';
 import { selectExercises, selectHasLoadedExercises } from '@/store/exercises-slice';
 import { selectHasLoadedResources, selectResources } from '@/store/resources-slice';
@@ -23,9 +23,14 @@ export function ExercisesSection() {
       leading={<ExercisePicture exerciseId={id} />}
       subtitle={formatShortPrescription(defaultPrescription)}
       title={name}
-      trailing={videoKey ? null : <StatusChip label={t('exercises.noVideo')} />}
       onPress={() => navigation.navigate(ROUTES.libraryExercise, { exerciseId: id })}
-    />
+    >
+      {videoKey ? null : (
+        <Text color="accentText" variant="chip">
+          {t('exercises.noVideo')}
+        </Text>
+      )}
+    </ListRow>
   );
 
   return (
