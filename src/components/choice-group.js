@@ -67,6 +67,6 @@ const useStyles = makeStyles(({ colors }) => ({
   row: { flexGrow: 1, gap: 6, maxWidth: '100%', minWidth: '30%', paddingHorizontal: SPACING.xs },
   rowGroup: { flexWrap: 'wrap' },
   score: { flex: 1, minHeight: MIN_TARGET_SIZE },
-  scoreGroup: { gap: 6 },
+  scoreGroup: { gap: SPACING.xxs },
   selected: { backgroundColor: colors.primaryTint, borderColor: colors.primary, borderWidth: 2 },
 }));

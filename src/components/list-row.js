@@ -1,10 +1,14 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/icon';
 import { Column, Row } from '@/components/layout';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { SPACING } from '@/theme';
+
+const MIN_TEXT_WIDTH = 110;
+// Above this, even a trailing icon would move below the text.
+const MAX_WIDTH_SCALE = 1.7;
 
 /** `trailing` moves below the text when both do not fit. `children` go under the subtitle. */
 export function ListRow({
@@ -18,6 +22,7 @@ export function ListRow({
   hasChevron = Boolean(onPress),
   ...props
 }) {
+  const { fontScale } = useWindowDimensions();
   const Container = onPress ? Touchable : View;
 
   return (
@@ -28,7 +33,7 @@ export function ListRow({
     >
       {leading}
       <Row flex={1} style={styles.content} wrap>
-        <Column basis={110}>
+        <Column basis={MIN_TEXT_WIDTH * Math.min(fontScale, MAX_WIDTH_SCALE)}>
           <Text color={titleColor} variant="bodyStrong">
             {title}
           </Text>

@@ -11,7 +11,7 @@ export function SectionHeading({ children, detail, title }) {
         {title}
       </Text>
       {detail ? (
-        <Text color="textSecondary" variant="detail">
+        <Text color="textSecondary" style={styles.detail} variant="detail">
           {detail}
         </Text>
       ) : null}
@@ -21,5 +21,6 @@ export function SectionHeading({ children, detail, title }) {
 }
 
 const styles = StyleSheet.create({
+  detail: { maxWidth: '100%' },
   heading: { paddingHorizontal: SPACING.xxs, paddingTop: 6 },
 });

@@ -1,3 +1,4 @@
+import { useCallback, useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { CountBadge } from '@/components/count-badge';
@@ -9,9 +10,28 @@ import { formatBadgeLabel } from '@/utils/format-badge-label';
 /** Tabs at the bottom of a ScreenHeader. `tabs` is [{ value, label, badgeCount }]. */
 export function SectionTabs({ tabs, value, onChange }) {
   const styles = useStyles();
+  const scrollRef = useRef(null);
+  const isInSecondHalf = tabs.findIndex((tab) => tab.value === value) >= tabs.length / 2;
+
+  const revealSelectedTab = useCallback(() => {
+    if (isInSecondHalf) {
+      scrollRef.current.scrollToEnd({ animated: false });
+    } else {
+      scrollRef.current.scrollTo({ animated: false, x: 0 });
+    }
+  }, [isInSecondHalf]);
+
+  useEffect(revealSelectedTab, [revealSelectedTab]);
 
   return (
-    <ScrollView contentContainerStyle={styles.tabs} horizontal role="tablist" showsHorizontalScrollIndicator={false}>
+    <ScrollView
+      ref={scrollRef}
+      contentContainerStyle={styles.tabs}
+      horizontal
+      role="tablist"
+      showsHorizontalScrollIndicator={false}
+      onContentSizeChange={revealSelectedTab}
+    >
       {tabs.map((tab) => {
         const isSelected = tab.value === value;
 

@@ -2,6 +2,7 @@ import { Icon } from '@/components/icon';
 import { Row } from '@/components/layout';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { makeStyles, MIN_TARGET_SIZE, RADII, SPACING, useColors } from '@/theme';
 
 const PALETTES = {
@@ -14,6 +15,7 @@ export function ToggleGroup({ options, palette = 'surface', value, onChange }) {
   const styles = useStyles();
   const colors = useColors();
   const { color, selectedBackground, selectedColor, track } = PALETTES[palette];
+  const columnCount = useIsNarrow() && options.length > 3 ? 2 : options.length;
 
   return (
     <Row
@@ -32,7 +34,7 @@ export function ToggleGroup({ options, palette = 'surface', value, onChange }) {
             aria-label={option.label}
             aria-selected={isSelected}
             role="tab"
-            style={[styles.target, { minWidth: `${Math.floor(84 / options.length)}%` }]}
+            style={[styles.target, { minWidth: `${Math.floor(84 / columnCount)}%` }]}
             onPress={() => onChange(option.value)}
           >
             <Row
@@ -41,7 +43,11 @@ export function ToggleGroup({ options, palette = 'surface', value, onChange }) {
               style={[styles.segment, isSelected && { backgroundColor: colors[selectedBackground] }]}
             >
               {option.icon ? <Icon color={labelColor} name={option.icon} size={20} /> : null}
-              <Text color={labelColor} variant={options.length > 3 ? 'chip' : 'bodyStrong'}>
+              <Text
+                color={labelColor}
+                maxFontSizeMultiplier={palette === 'header' ? 1.3 : undefined}
+                variant={options.length > 3 ? 'chip' : 'bodyStrong'}
+              >
                 {option.label}
               </Text>
             </Row>

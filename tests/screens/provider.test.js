@@ -1,4 +1,5 @@
 import { openApp } from '../support/open-app';
+import { renderApp } from '../support/render-app';
 import {
   buildDiaryEntry,
   buildExerciseLog,
@@ -10,6 +11,7 @@ import {
   TODAY,
 } from '../support/sample-study';
 import { createError } from '../support/stub-firebase';
+import { createStubServices } from '../support/stub-services';
 
 const buildListedPatient = (displayName, summary, patient) => ({
   ...buildPatient({ id: displayName, displayName, ...patient }),
@@ -67,6 +69,18 @@ describe('the patient list', () => {
     await app.pressControl('Flagged (2)', 'tab');
 
     expect(getListedNames(app)).toEqual(['Zara Sore', 'Yusuf Overdue']);
+  });
+
+  test('gives no count of flagged patients until it has loaded', async () => {
+    const app = renderApp(createStubServices(null, CASELOAD));
+
+    app.services.firebase.setStalled(true);
+    await app.enterText('Email address', 'priya@example.test');
+    await app.enterText('Password', 'a password');
+    await app.pressControl('Sign in');
+    await app.findByText('Loading your patients');
+
+    expect(app.getByText('Flagged')).toBeOnTheScreen();
   });
 
   test('gives each reason in words', async () => {

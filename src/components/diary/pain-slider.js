@@ -43,19 +43,20 @@ export function PainSlider({ control }) {
       >
         <SliderTrack pain={pain} />
         {/* The native slider takes the gestures. Touching its thumb at 0 fires onSlidingComplete only. */}
-        <Slider
-          importantForAccessibility="no"
-          maximumValue={PAIN_RANGE.max}
-          minimumValue={PAIN_RANGE.min}
-          step={1}
-          style={styles.nativeSlider}
-          tapToSeek
-          testID="pain-slider"
-          thumbSize={THUMB_SIZE}
-          value={pain ?? PAIN_RANGE.min}
-          onSlidingComplete={field.onChange}
-          onValueChange={field.onChange}
-        />
+        <View aria-hidden style={StyleSheet.absoluteFill}>
+          <Slider
+            maximumValue={PAIN_RANGE.max}
+            minimumValue={PAIN_RANGE.min}
+            step={1}
+            style={styles.nativeSlider}
+            tapToSeek
+            testID="pain-slider"
+            thumbSize={THUMB_SIZE}
+            value={pain ?? PAIN_RANGE.min}
+            onSlidingComplete={field.onChange}
+            onValueChange={field.onChange}
+          />
+        </View>
       </View>
       <Row aria-hidden justify="space-between" style={styles.numerals}>
         {PAIN_VALUES.map((value) => (
@@ -124,7 +125,7 @@ const useStyles = makeStyles(({ colors }) => ({
   filledTick: { backgroundColor: colors.onPrimary },
   filledTrack: { backgroundColor: colors.primary },
   // iOS sends no touches to a view whose opacity is under 0.01.
-  nativeSlider: { ...StyleSheet.flatten(StyleSheet.absoluteFill), height: MIN_TARGET_SIZE, opacity: 0.011 },
+  nativeSlider: { height: MIN_TARGET_SIZE, opacity: 0.011 },
   numeral: { width: 22 },
   numerals: { marginHorizontal: THUMB_SIZE / 2 - 11, marginTop: -8 },
   slider: { height: MIN_TARGET_SIZE },

@@ -12,10 +12,13 @@ import { Text } from '@/components/text';
 import { estimateRoundMinutes } from '@/exercises/guided-timing';
 import { calculateDayProgress, countRoundsDone, getStartPosition, isMidRound } from '@/exercises/rounds';
 import { useDayPlan } from '@/hooks/use-day-plan';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { ROUTES } from '@/navigation/routes';
 import { selectCanRecord } from '@/store/patients-slice';
 import { formatSets } from '@/utils/format-prescription';
 import { getFirstName } from '@/utils/names';
+
+const CAPTION_MAX_FONT_SCALE = 1.5;
 
 export function HomeHero({ isSyncing, patient, today, user }) {
   const { t } = useTranslation('home');
@@ -86,13 +89,14 @@ function SurgeryDayText({ dayCount, role }) {
 
 function DayProgress({ doneCount, items, log, nextItem }) {
   const { t } = useTranslation('home');
+  const isNarrow = useIsNarrow();
 
   return (
-    <Row gap="lg" wrap>
+    <Row gap={isNarrow ? 'md' : 'lg'} wrap>
       <CircularProgress
         label={t('ring.label', { doneCount, count: items.length })}
         progress={calculateDayProgress(log, items)}
-        size={148}
+        size={isNarrow ? 132 : 148}
         strokeWidth={13}
       >
         <Text color="onHeader" maxFontSizeMultiplier={1} variant={items.length < 10 ? 'metric' : 'title1'}>
@@ -100,7 +104,7 @@ function DayProgress({ doneCount, items, log, nextItem }) {
           <Text color="onHeader" maxFontSizeMultiplier={1} variant="title3">{` ${t('ring.of')} `}</Text>
           {items.length}
         </Text>
-        <Text color="onHeaderSecondary" maxFontSizeMultiplier={1.2} variant="detail">
+        <Text color="onHeaderSecondary" maxFontSizeMultiplier={1} variant="detail">
           {t('ring.doneToday')}
         </Text>
       </CircularProgress>
@@ -129,15 +133,15 @@ function NextExerciseCaption({ item, log }) {
 function RingCaption({ details, label, title }) {
   return (
     <Column basis={110} gap="xxs">
-      <Text color="onHeaderSecondary" variant="detail">
+      <Text color="onHeaderSecondary" maxFontSizeMultiplier={CAPTION_MAX_FONT_SCALE} variant="detail">
         {label}
       </Text>
-      <Text color="onHeader" maxFontSizeMultiplier={1.3} variant="title2">
+      <Text color="onHeader" maxFontSizeMultiplier={CAPTION_MAX_FONT_SCALE} variant="title2">
         {title}
       </Text>
       <Column>
         {details.map((detail) => (
-          <Text key={detail} color="onHeaderSecondary">
+          <Text key={detail} color="onHeaderSecondary" maxFontSizeMultiplier={CAPTION_MAX_FONT_SCALE}>
             {detail}
           </Text>
         ))}

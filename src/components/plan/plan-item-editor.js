@@ -38,7 +38,7 @@ export function PlanItemEditor({ basePlan, control, index, isExpanded, onMoveUp,
       {isExpanded ? (
         <Column gap="sm" style={styles.fields}>
           <PrescriptionSteppers control={control} name={`items.${index}`} />
-          <FormInput control={control} isOptional label={t('editor.note')} name={`items.${index}.note`} />
+          <FormInput control={control} isOptional label={t('editor.note')} multiline name={`items.${index}.note`} />
           <Row justify={onMoveUp ? 'space-between' : 'center'} wrap>
             <Button
               icon="trash-can-outline"

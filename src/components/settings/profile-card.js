@@ -5,18 +5,20 @@ import { Avatar } from '@/components/avatar';
 import { Card } from '@/components/card';
 import { Column, Row } from '@/components/layout';
 import { Text } from '@/components/text';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { selectOwnPatient } from '@/store/patients-slice';
 import { formatDate } from '@/utils/format-dates';
 
 export function ProfileCard({ user }) {
   const { t } = useTranslation('settings');
   const patient = useSelector(selectOwnPatient);
+  const isNarrow = useIsNarrow();
 
   return (
     <Card accessible>
-      <Row gap="md">
+      <Row gap="md" wrap>
         <Avatar name={user.displayName} size={60} tone="solid" />
-        <Column flex={1}>
+        <Column basis={isNarrow ? '100%' : '60%'}>
           <Text variant="title2">{user.displayName}</Text>
           {getDetailLines(t, user, patient).map((line) => (
             <Text key={line} color="textSecondary" variant="detail">

@@ -17,6 +17,7 @@ import { StatisticsRow } from '@/components/statistics-row';
 import { SyncFailureNotice, SyncStateChip } from '@/components/sync-status';
 import { Text } from '@/components/text';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { useToday } from '@/hooks/use-today';
 import { ROUTES } from '@/navigation/routes';
 import { selectDiaryEntry } from '@/store/diary-slice';
@@ -24,6 +25,7 @@ import { selectUser } from '@/store/session-slice';
 
 export function DiarySavedScreen({ navigation, route }) {
   const { t } = useTranslation('diary');
+  const isNarrow = useIsNarrow();
   const today = useToday();
   const { patientId } = useSelector(selectUser);
   const entry = useSelector((state) => selectDiaryEntry(state, patientId, route.params.date));
@@ -36,9 +38,11 @@ export function DiarySavedScreen({ navigation, route }) {
   const hero = (
     <Hero>
       <Column align="center" gap="sm" padding="sm">
-        <CircularProgress progress={1} size={120} strokeWidth={11}>
-          <Icon color="onHeader" name="check-bold" size={52} />
-        </CircularProgress>
+        {isNarrow ? null : (
+          <CircularProgress progress={1} size={120} strokeWidth={11}>
+            <Icon color="onHeader" name={entry.syncState === 'failed' ? 'exclamation-thick' : 'check-bold'} size={52} />
+          </CircularProgress>
+        )}
         <Text align="center" color="onHeader" role="heading" variant="title1">
           {t('saved.title')}
         </Text>
@@ -50,19 +54,26 @@ export function DiarySavedScreen({ navigation, route }) {
     </Hero>
   );
 
+  const footer = (
+    <Column gap="xs">
+      {isHighPain(entry.pain) ? (
+        <Button
+          icon="lifebuoy"
+          size="small"
+          title={t('help:title')}
+          variant="outline"
+          onPress={() => navigation.navigate(ROUTES.help)}
+        />
+      ) : null}
+      <Button title={t('actions.done')} onPress={navigation.popToTop} />
+    </Column>
+  );
+
   return (
-    <HeroScreen footer={<Button title={t('actions.done')} onPress={navigation.popToTop} />} hero={hero}>
+    <HeroScreen footer={footer} hero={hero}>
       <SyncFailureNotice record={entry} />
       {isHighPain(entry.pain) ? (
-        <Notice icon="alert-outline" message={t('saved.highPainMessage')} title={t('saved.highPainTitle')}>
-          <Button
-            icon="lifebuoy"
-            size="small"
-            title={t('help:title')}
-            variant="outline"
-            onPress={() => navigation.navigate(ROUTES.help)}
-          />
-        </Notice>
+        <Notice icon="alert-outline" message={t('saved.highPainMessage')} title={t('saved.highPainTitle')} />
       ) : null}
       <Card>
         <StatisticsRow

@@ -14,6 +14,7 @@ import { Text } from '@/components/text';
 import { selectStudySettings } from '@/store/study-slice';
 import { TONES } from '@/theme';
 import { useToast } from '@/toast/toast-provider';
+import { preventLineBreaks } from '@/utils/prevent-line-breaks';
 
 export function HelpScreen() {
   const { t } = useTranslation('help');
@@ -75,5 +76,12 @@ function PhoneButton({ phoneNumber, variant }) {
   const openDialler = () =>
     Linking.openURL(`tel:${dialledNumber}`).catch(() => showToast(t('cannotDial', { phoneNumber }), 'alert-circle'));
 
-  return <Button icon="phone" title={t('call', { phoneNumber })} variant={variant} onPress={openDialler} />;
+  return (
+    <Button
+      icon="phone"
+      title={t('call', { phoneNumber: preventLineBreaks(phoneNumber) })}
+      variant={variant}
+      onPress={openDialler}
+    />
+  );
 }

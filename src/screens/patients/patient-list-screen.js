@@ -35,6 +35,9 @@ export function PatientListScreen() {
     : caseload;
   const rowsByFilter = { all: matchingRows, flagged: matchingRows.filter((row) => row.isFlagged) };
 
+  const formatFilterLabel = (name) =>
+    hasLoaded ? `${t(`list.${name}`)} (${rowsByFilter[name].length})` : t(`list.${name}`);
+
   const header = (
     <TabHeader
       actions={
@@ -59,8 +62,8 @@ export function PatientListScreen() {
       ) : null}
       <ToggleGroup
         options={[
-          { value: 'flagged', icon: 'flag', label: t('list.flagged', { total: rowsByFilter.flagged.length }) },
-          { value: 'all', label: t('list.all', { total: rowsByFilter.all.length }) },
+          { value: 'flagged', icon: 'flag', label: formatFilterLabel('flagged') },
+          { value: 'all', label: formatFilterLabel('all') },
         ]}
         palette="header"
         value={filter}

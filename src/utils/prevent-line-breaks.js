@@ -1,0 +1,1 @@
+export const preventLineBreaks = (text) => text.replaceAll(' ', '\u00a0');
