@@ -1,4 +1,5 @@
 import { DEV_PASSWORD, LOGINS } from '../../seed/logins.js';
+import { editSnapshots } from '../edit-snapshots.mjs';
 import { pressInOrder } from '../press-in-order.mjs';
 
 const submitSignIn =
@@ -8,6 +9,16 @@ const submitSignIn =
     await page.getByLabel('Password', { exact: true }).fill(password);
     await pressControl('Sign in');
     await page.getByRole('alert').waitFor();
+  };
+
+const signInWithUserFields =
+  (fields, expectedText) =>
+  async ({ page, signIn, waitForText }) => {
+    await editSnapshots(page, (documents, query) =>
+      query.document?.startsWith('users/') ? [{ ...documents[0], ...fields }] : documents,
+    );
+    await signIn('patient');
+    await waitForText(expectedText);
   };
 
 export const scenes = [
@@ -21,5 +32,11 @@ export const scenes = [
   },
   { name: 'not-enrolled', steps: submitSignIn(LOGINS.unenrolled.email, DEV_PASSWORD) },
   { name: 'reset-password', steps: pressInOrder('Forgotten your password?') },
+  { name: 'change-password', steps: signInWithUserFields({ mustChangePassword: true }, 'Save password') },
+  {
+    name: 'render-fault',
+    expectedConsole: /reading 'trim'/,
+    steps: signInWithUserFields({ displayName: null }, 'Retry'),
+  },
   { name: 'account-loading', login: 'patient', fault: { kind: 'stall', pattern: 'patients' } },
 ];

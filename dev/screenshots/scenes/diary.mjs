@@ -22,6 +22,17 @@ async function openHistory(preview) {
   await preview.pressControl('See past entries');
 }
 
+async function saveRefusedDiary(preview) {
+  await answerDiary(preview, 1);
+  await preview.page.evaluate(() => {
+    const refusal = Object.assign(new Error('Simulated refusal'), { code: 'permission-denied' });
+
+    window.bendwell.services.firebase.writeDocument = () => Promise.reject(refusal);
+  });
+  await preview.pressControl('Save diary');
+  await preview.waitForText('Retry');
+}
+
 export const scenes = [
   { name: 'form', login: 'patient', steps: openDiary },
   { name: 'form-answered', login: 'patient', steps: (preview) => answerDiary(preview, 3) },
@@ -40,6 +51,16 @@ export const scenes = [
       await answerDiary(preview, 8);
       await preview.setOnline(false);
       await preview.pressControl('Save diary');
+    },
+  },
+  { name: 'refused', login: 'patient', steps: saveRefusedDiary },
+  {
+    name: 'refused-in-settings',
+    login: 'patient',
+    async steps(preview) {
+      await saveRefusedDiary(preview);
+      await preview.pressControl(/^Done$/);
+      await preview.pressControl('Settings');
     },
   },
   { name: 'history', login: 'patient', steps: openHistory },

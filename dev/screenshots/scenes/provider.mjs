@@ -1,7 +1,19 @@
+import { editSnapshots } from '../edit-snapshots.mjs';
+import { lengthenTexts } from '../lengthen-texts.mjs';
 import { pressInOrder } from '../press-in-order.mjs';
 
 const PLAN_TAB = ['Margaret Ellison', ['Plan', 'tab']];
 const NEW_PLAN = ['Norma Whitfield', 'Create a plan'];
+
+async function findPatientWithLongName({ page, pressControl, signIn }) {
+  await editSnapshots(page, lengthenTexts);
+  await page.evaluate(() => {
+    window.bendwell.services.firebase.countDocuments = async () => 120;
+  });
+  await signIn('provider');
+  await pressControl('Search');
+  await page.getByRole('searchbox').fill('Wilhelmina');
+}
 
 export const scenes = [
   { name: 'patient-list' },
@@ -12,6 +24,23 @@ export const scenes = [
     async steps({ page, pressControl }) {
       await pressControl('Search');
       await page.getByRole('searchbox').fill('Zebedee');
+    },
+  },
+  { name: 'patient-list-long-names', login: null, steps: findPatientWithLongName },
+  {
+    name: 'plan-tab-long-names',
+    login: null,
+    async steps(preview) {
+      await findPatientWithLongName(preview);
+      await pressInOrder('Wilhelmina', ['Plan', 'tab'])(preview);
+    },
+  },
+  {
+    name: 'patient-list-empty',
+    login: null,
+    async steps({ page, signIn }) {
+      await editSnapshots(page, (documents, query) => (query.collection === 'patients' ? [] : documents));
+      await signIn('provider');
     },
   },
   { name: 'diary-tab', steps: pressInOrder('Dennis Hartley') },
