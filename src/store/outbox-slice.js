@@ -2,7 +2,7 @@ import { createSelector, createSlice, nanoid } from '@reduxjs/toolkit';
 
 import { selectUserId } from '@/store/session-slice';
 
-export const getOutboxKey = ({ ownerId, kind, id }) => `${ownerId}/${kind}/${id}`;
+const getOutboxKey = ({ ownerId, kind, id }) => `${ownerId}/${kind}/${id}`;
 
 const PENDING_FIELDS = { status: 'pending', attemptCount: 0, error: null };
 

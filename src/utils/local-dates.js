@@ -5,8 +5,6 @@ import moment from 'moment';
 
 export const getLocalDate = (instant) => moment(instant).format(DATE_FORMAT);
 
-export const getStartOfDate = (date) => moment(date).valueOf();
-
 /** A record's utcOffsetMinutes, when given, stands in for the phone's zone, so that every reader gets the same instant. */
 export const getEndOfDate = (date, utcOffsetMinutes = moment(date).endOf('day').utcOffset()) =>
   Date.parse(date) + DAY_MS - utcOffsetMinutes * MINUTE_MS - 1;
