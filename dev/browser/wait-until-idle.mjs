@@ -11,8 +11,11 @@ function waitForQuietPeriod({ maxWaitMs, quietPeriodMs }) {
       changeTime = performance.now();
     });
 
+    // A lazy image elsewhere may never load.
+    const isOnScreen = (image) => image.checkVisibility() && image.getBoundingClientRect().top < window.innerHeight;
+
     function checkFrame(time) {
-      const isLoadingImage = [...document.images].some((image) => !image.complete && image.loading !== 'lazy');
+      const isLoadingImage = [...document.images].some((image) => !image.complete && isOnScreen(image));
 
       if (isLoadingImage || document.fonts.status === 'loading' || !window.bendwell.connection.isIdle()) {
         changeTime = time;

@@ -28,6 +28,8 @@ export async function captureScene(scene, { browser, environment, outputDirector
   }
 
   errors.push(...new Set(preview.consoleMessages.filter((message) => !expectedConsole?.test(message))));
+  // Closing the page sends the app to the background, which would record Learn as seen for every later scene.
+  await preview.setOnline(false);
   await preview.close();
 
   return errors;

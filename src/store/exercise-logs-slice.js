@@ -9,7 +9,7 @@ export const exerciseLogRecords = createRecordsSlice({
   compareRecords: (first, second) => (first.date < second.date ? 1 : -1),
 });
 
-export const { selectRecords: selectExerciseLogs, selectRecordsById: selectExerciseLogsByDate } = exerciseLogRecords;
+export const { selectRecordsById: selectExerciseLogsByDate } = exerciseLogRecords;
 
 export const selectExerciseLog = (state, patientId, date) =>
   selectExerciseLogsByDate(state, patientId)[date] ?? EMPTY_EXERCISE_LOG;

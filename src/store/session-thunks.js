@@ -3,7 +3,7 @@ import { getMemberUserIds } from '@bendwell/domain/patients';
 import { changePassword, readUser } from '@/api/account-api';
 import { readPatient } from '@/api/patients-api';
 import { bindToAccount } from '@/store/bind-to-account';
-import { authUserChanged } from '@/store/connection-slice';
+import { authUserChanged, selectIsSigningOut, signOutStarted } from '@/store/connection-slice';
 import { receivePatients, selectPatients } from '@/store/patients-slice';
 import { selectUser, selectUserId, signInStarted, userReceived } from '@/store/session-slice';
 import { sessionEnded } from '@/store/shared-actions';
@@ -11,6 +11,7 @@ import { sessionEnded } from '@/store/shared-actions';
 export const endSession =
   (endReason = null) =>
   async (dispatch, getState, { firebase }) => {
+    dispatch(signOutStarted());
     await firebase.signOut();
     dispatch(authUserChanged(null));
     dispatch(sessionEnded(endReason));
@@ -20,7 +21,7 @@ export const handleAuthUserChange = (authUserId) => (dispatch, getState) => {
   const userId = selectUserId(getState());
 
   if (userId && userId !== authUserId) {
-    dispatch(sessionEnded(authUserId ? null : 'expired'));
+    dispatch(sessionEnded(authUserId || selectIsSigningOut(getState()) ? null : 'expired'));
   }
 
   dispatch(authUserChanged(authUserId));

@@ -4,8 +4,9 @@ import { Profiler } from 'react';
 import { App } from '@/app';
 
 import { measureBend, moveKnee, zeroPhone } from '../support/measure-steps';
-import { createStubServices, openApp, setAppState } from '../support/open-app';
+import { openApp, setAppState } from '../support/open-app';
 import { buildPatient, buildPlan, TODAY, USER_IDS } from '../support/sample-study';
+import { createStubServices } from '../support/stub-services';
 
 const getWrittenReadings = (app) =>
   app.services.firebase.writeDocument.mock.calls

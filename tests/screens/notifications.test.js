@@ -2,11 +2,12 @@ import { DAY_MS } from '@bendwell/domain/time';
 import { act, waitFor } from '@testing-library/react-native';
 
 import { openMessagesTab } from '../support/message-steps';
-import { createStubServices, openApp, setAppState } from '../support/open-app';
+import { openApp, setAppState } from '../support/open-app';
 import { renderApp } from '../support/render-app';
 import { buildCall } from '../support/sample-consultations';
 import { buildThread } from '../support/sample-messages';
 import { PATIENT_ID, TODAY, USER_IDS } from '../support/sample-study';
+import { createStubServices } from '../support/stub-services';
 
 const PROMPT_TITLE = 'Would you like reminders?';
 

@@ -1,5 +1,5 @@
 /** `value` is YYYY-MM-DD or HH:mm. */
-export async function pickDateTime(app, label, value) {
+async function pickDateTime(app, label, value) {
   await app.pressControl(new RegExp(`^${label}:`));
   await app.enterText('Picker value', value);
   await app.pressControl('Done');

@@ -5,7 +5,7 @@ export async function openDiary(app) {
   await app.findByText('How is your pain today?');
 }
 
-export const setPain = async (app, pain) =>
+const setPain = async (app, pain) =>
   fireEvent(await app.findByTestId('pain-slider', { includeHiddenElements: true }), 'slidingComplete', pain);
 
 /** Answers every required question. Each function question scores 2. */

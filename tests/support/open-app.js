@@ -3,8 +3,6 @@ import { AppState } from 'react-native';
 import { renderApp } from './render-app';
 import { createStubServices } from './stub-services';
 
-export { createStubServices };
-
 /** Renders the app without emulators, and waits for the role's first screen. */
 export async function openApp(role, documents) {
   const app = renderApp(createStubServices(role, documents));

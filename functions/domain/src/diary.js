@@ -9,7 +9,7 @@ export const STEPS_RANGE = { min: 0, max: 100_000 };
 export const FUNCTION_SCORE_RANGE = { min: 0, max: 4 };
 export const FUNCTION_QUESTIONS = ['walking', 'chair', 'step', 'bed', 'dressing'];
 export const MAX_FUNCTION_TOTAL = FUNCTION_QUESTIONS.length * FUNCTION_SCORE_RANGE.max;
-export const EDIT_WINDOW_MS = 48 * HOUR_MS;
+const EDIT_WINDOW_MS = 48 * HOUR_MS;
 
 export const diaryAnswersSchema = z.object({
   pain: createIntegerSchema(PAIN_RANGE),

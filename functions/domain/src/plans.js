@@ -9,8 +9,8 @@ export const PRESCRIPTION_RANGES = {
   timesPerDay: { min: 1, max: 5 },
 };
 export const FLEXION_GOAL_RANGE = { min: 30, max: 150 };
-export const MAX_PLAN_ITEM_COUNT = 20;
-export const MAX_NOTE_LENGTH = 300;
+const MAX_PLAN_ITEM_COUNT = 20;
+const MAX_NOTE_LENGTH = 300;
 
 export const prescriptionSchema = z.object({
   sets: createIntegerSchema(PRESCRIPTION_RANGES.sets),

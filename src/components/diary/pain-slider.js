@@ -1,18 +1,17 @@
 import { PAIN_RANGE } from '@bendwell/domain/diary';
-import Slider from '@react-native-community/slider';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
+import { AccessibleSlider } from '@/components/accessible-slider';
 import { PainValue } from '@/components/diary/pain-value';
 import { IconButton } from '@/components/icon-button';
 import { Column, Row } from '@/components/layout';
 import { Text } from '@/components/text';
 import { FieldError } from '@/forms/form-field';
-import { makeStyles, MIN_TARGET_SIZE, RADII } from '@/theme';
+import { makeStyles, RADII } from '@/theme';
 
 const THUMB_SIZE = 32;
-const ACCESSIBILITY_ACTIONS = [{ name: 'decrement' }, { name: 'increment' }];
 const PAIN_VALUES = Array.from({ length: PAIN_RANGE.max + 1 }, (_, pain) => pain);
 
 export function PainSlider({ control }) {
@@ -31,33 +30,23 @@ export function PainSlider({ control }) {
   return (
     <Column gap="xxs">
       <PainValue pain={pain} />
-      {/* On iOS the native slider drops its label, and role="slider" sets no trait. */}
-      <View
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        accessibilityRole="adjustable"
-        accessible
-        aria-label={t('pain.label')}
-        aria-valuetext={pain === null ? t('function.unanswered') : t('pain.spokenValue', { value: pain })}
-        style={styles.slider}
-        onAccessibilityAction={({ nativeEvent }) => changePainBy(nativeEvent.actionName === 'increment' ? 1 : -1)}
+      {/* Touching the thumb at 0 fires onSlidingComplete only. */}
+      <AccessibleSlider
+        label={t('pain.label')}
+        maximumValue={PAIN_RANGE.max}
+        minimumValue={PAIN_RANGE.min}
+        sliderStyle={styles.nativeSlider}
+        step={1}
+        testID="pain-slider"
+        thumbSize={THUMB_SIZE}
+        value={pain ?? PAIN_RANGE.min}
+        valueText={pain === null ? t('function.unanswered') : t('pain.spokenValue', { value: pain })}
+        onAdjust={changePainBy}
+        onSlidingComplete={field.onChange}
+        onValueChange={field.onChange}
       >
         <SliderTrack pain={pain} />
-        {/* The native slider takes the gestures. Touching its thumb at 0 fires onSlidingComplete only. */}
-        <View aria-hidden style={StyleSheet.absoluteFill}>
-          <Slider
-            maximumValue={PAIN_RANGE.max}
-            minimumValue={PAIN_RANGE.min}
-            step={1}
-            style={styles.nativeSlider}
-            tapToSeek
-            testID="pain-slider"
-            thumbSize={THUMB_SIZE}
-            value={pain ?? PAIN_RANGE.min}
-            onSlidingComplete={field.onChange}
-            onValueChange={field.onChange}
-          />
-        </View>
-      </View>
+      </AccessibleSlider>
       <Row aria-hidden justify="space-between" style={styles.numerals}>
         {PAIN_VALUES.map((value) => (
           <Text
@@ -125,10 +114,9 @@ const useStyles = makeStyles(({ colors }) => ({
   filledTick: { backgroundColor: colors.onPrimary },
   filledTrack: { backgroundColor: colors.primary },
   // iOS sends no touches to a view whose opacity is under 0.01.
-  nativeSlider: { height: MIN_TARGET_SIZE, opacity: 0.011 },
+  nativeSlider: { opacity: 0.011 },
   numeral: { width: 22 },
   numerals: { marginHorizontal: THUMB_SIZE / 2 - 11, marginTop: -8 },
-  slider: { height: MIN_TARGET_SIZE },
   thumb: {
     backgroundColor: colors.surface,
     borderColor: colors.primary,

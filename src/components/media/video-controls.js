@@ -1,12 +1,14 @@
-import Slider from '@react-native-community/slider';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AccessibleSlider } from '@/components/accessible-slider';
 import { IconButton } from '@/components/icon-button';
 import { Row } from '@/components/layout';
 import { Text } from '@/components/text';
-import { makeStyles, MIN_TARGET_SIZE, SPACING, useColors } from '@/theme';
+import { makeStyles, SPACING, useColors } from '@/theme';
 import { formatDuration } from '@/utils/format-duration';
+
+const SEEK_STEP_COUNT = 6;
 
 /** The controls are disabled while durationSec is null. */
 export function VideoControls({ durationSec, isPaused, positionSec, onFullScreen, onSeek, onTogglePause }) {
@@ -33,16 +35,19 @@ export function VideoControls({ durationSec, isPaused, positionSec, onFullScreen
         onPress={onTogglePause}
       />
       <Text {...timeProps}>{formatDuration(positionSec)}</Text>
-      <Slider
-        accessibilityLabel={t('player.position')}
+      <AccessibleSlider
         disabled={isDisabled}
+        label={t('player.position')}
         maximumTrackTintColor={colors.controlBorder}
         maximumValue={durationSec ?? 1}
         minimumTrackTintColor={colors.onHeader}
         style={styles.slider}
-        tapToSeek
         thumbTintColor={colors.onHeader}
         value={dragStartSec ?? positionSec}
+        valueText={formatDuration(positionSec)}
+        onAdjust={(direction) =>
+          onSeek(Math.min(Math.max(positionSec + (direction * durationSec) / SEEK_STEP_COUNT, 0), durationSec))
+        }
         onSlidingComplete={finishDrag}
         onSlidingStart={() => setDragStartSec(positionSec)}
       />
@@ -55,6 +60,6 @@ export function VideoControls({ durationSec, isPaused, positionSec, onFullScreen
 const useStyles = makeStyles(({ colors }) => ({
   bar: { backgroundColor: colors.callBackground, paddingHorizontal: SPACING.xxs },
   button: { backgroundColor: colors.transparent },
-  slider: { flex: 1, height: MIN_TARGET_SIZE },
+  slider: { flex: 1 },
   time: { flexShrink: 0, fontVariant: ['tabular-nums'] },
 }));
