@@ -3,7 +3,7 @@ import { getCallStatus, IDLE_CALL_STATE } from '@/call/call-state';
 import { buildVideoConstraints, captureLocalStream } from '@/call/local-media';
 import { openRoom } from '@/call/room';
 import { AppError } from '@/errors/app-error';
-import { reportError } from '@/errors/report-error';
+import { captureFault } from '@/errors/capture-fault';
 import { createId } from '@/utils/create-id';
 
 /**
@@ -12,7 +12,7 @@ import { createId } from '@/utils/create-id';
  */
 export function createWebRtcCallService(dependencies) {
   const { audioSession, firebase, releaseStream, RTCPeerConnection } = dependencies;
-  const reportFault = (error) => reportError(dependencies, error, 'call');
+  const reportFault = (error) => captureFault(dependencies, error, 'call');
   const listeners = new Set();
   let state = IDLE_CALL_STATE;
   let activeSessionId = null;

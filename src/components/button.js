@@ -9,6 +9,7 @@ const VARIANTS = {
   clear: { background: 'transparent', color: 'primary' },
   clearDanger: { background: 'transparent', color: 'danger' },
   danger: { background: 'dangerTint', color: 'danger' },
+  emergency: { background: 'callEnd', color: 'onHeader' },
   inverse: { background: 'onHeader', color: 'header' },
   outline: { background: 'surface', border: 'controlBorder', color: 'primary' },
   primary: { background: 'primary', color: 'onPrimary' },

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/icon';
 import { Column, Row } from '@/components/layout';
 import { Text } from '@/components/text';
-import { getErrorMessage } from '@/errors/get-error-message';
+import { describeError } from '@/errors/describe-error';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { RADII, SPACING, TONES, useColors } from '@/theme';
 
@@ -34,7 +34,7 @@ export function Notice({ children, icon = 'information-outline', message, style,
 
 /** Shows and announces `error`, or nothing when it is null. */
 export function ErrorNotice({ children, error, title }) {
-  const message = error ? getErrorMessage(error) : null;
+  const message = error ? describeError(error) : null;
 
   useAnnouncement(message);
 

@@ -1,8 +1,8 @@
 import { Component } from 'react';
 
 import { Button } from '@/components/button';
+import { captureFault } from '@/errors/capture-fault';
 import { FaultScreen } from '@/errors/fault-screen';
-import { reportError } from '@/errors/report-error';
 import { i18n } from '@/i18n';
 import { ServicesContext } from '@/services/services-context';
 
@@ -16,7 +16,7 @@ export class ErrorBoundary extends Component {
   }
 
   componentDidCatch(error) {
-    reportError(this.context, error, 'render');
+    captureFault(this.context, error, 'render');
   }
 
   render() {

@@ -1,4 +1,4 @@
-import { getReasonKey } from '@/errors/get-error-message';
+import { getReasonKey } from '@/errors/describe-error';
 import { i18n } from '@/i18n';
 
 const NUMBER_TYPES = ['int', 'number'];

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '@/errors/get-error-message';
+import { describeError } from '@/errors/describe-error';
 import { useValidatedForm } from '@/forms/use-validated-form';
 import { useLeavePrompt } from '@/hooks/use-leave-prompt';
 import { useServices } from '@/services/services-context';
@@ -64,7 +64,7 @@ export function useAdminForm({ defaultValues, schema, sendRequest, successMessag
       throw error;
     }
 
-    form.setError(fieldName, { message: getErrorMessage(error) }, { shouldFocus: true });
+    form.setError(fieldName, { message: describeError(error) }, { shouldFocus: true });
   }
 
   return { closeScreen, control, credentials, isSubmitting, submit, submitError };

@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { useStore } from 'react-redux';
 
 import { AppError } from '@/errors/app-error';
-import { reportError } from '@/errors/report-error';
+import { captureFault } from '@/errors/capture-fault';
 import { useServices } from '@/services/services-context';
 import { selectIsOnline } from '@/store/connection-slice';
 
@@ -32,7 +32,7 @@ export function useAsyncAction(action, { requiresConnection = false, onError } =
       await action(...parameters);
       setStatus({ isBusy: false, error: null });
     } catch (error) {
-      reportError(services, error, 'action');
+      captureFault(services, error, 'action');
       setStatus({ isBusy: false, error });
       onError?.(error);
     }

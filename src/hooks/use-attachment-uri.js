@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { reportError } from '@/errors/report-error';
+import { captureFault } from '@/errors/capture-fault';
 import { findAttachmentUri } from '@/media/attachment-files';
 import { useServices } from '@/services/services-context';
 
@@ -11,7 +11,7 @@ export function useAttachmentUri(mediaKey) {
 
   useEffect(() => {
     findAttachmentUri(services.fileSystem, mediaKey).then(setUri, (error) =>
-      reportError(services, error, 'attachments'),
+      captureFault(services, error, 'attachments'),
     );
   }, [mediaKey, services]);
 

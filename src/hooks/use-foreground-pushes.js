@@ -3,7 +3,7 @@ import { NavigationContainerRefContext } from '@react-navigation/native';
 import { useContext, useEffect } from 'react';
 import { useSelector } from 'react-redux';
 
-import { reportError } from '@/errors/report-error';
+import { captureFault } from '@/errors/capture-fault';
 import { isThreadRoute } from '@/navigation/notification-routes';
 import { removeCancelledReminder } from '@/notifications/cancelled-reminders';
 import { useServices } from '@/services/services-context';
@@ -30,7 +30,7 @@ export function useForegroundPushes() {
     }
 
     return services.pushMessaging.subscribeToPushes((push) =>
-      handlePush(push).catch((error) => reportError(services, error, 'foregroundPush')),
+      handlePush(push).catch((error) => captureFault(services, error, 'foregroundPush')),
     );
   }, [container, role, services, userId]);
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { reportError } from '@/errors/report-error';
+import { captureFault } from '@/errors/capture-fault';
 import { useDiscardPrompt } from '@/forms/use-discard-prompt';
 import { useValidatedForm } from '@/forms/use-validated-form';
 import { createPendingFiles } from '@/media/pending-files';
@@ -38,7 +38,7 @@ export function useLibraryForm(itemType, storedItem) {
   useEffect(
     () => () => {
       pendingFiles.cancelUpload();
-      pendingFiles.removeUnusedFiles().catch((error) => reportError(services, error, 'media'));
+      pendingFiles.removeUnusedFiles().catch((error) => captureFault(services, error, 'media'));
     },
     [pendingFiles, services],
   );

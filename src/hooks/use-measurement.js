@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Vibration } from 'react-native';
 import { useDispatch } from 'react-redux';
 
-import { getErrorMessage } from '@/errors/get-error-message';
+import { describeError } from '@/errors/describe-error';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useServices } from '@/services/services-context';
 import { saveReading } from '@/store/rom-slice';
@@ -19,7 +19,7 @@ export function useMeasurement({ knee, motion, patientId, onSaved }) {
   const [stage, setStage] = useState('setup');
   const [reading, setReading] = useState(null);
   const saveAction = useAsyncAction(storeReading, {
-    onError: (error) => speechSynthesizer.speak(getErrorMessage(error)),
+    onError: (error) => speechSynthesizer.speak(describeError(error)),
   });
 
   useSensorCheck(setStage);

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
 
 import { AppError } from '@/errors/app-error';
-import { reportError } from '@/errors/report-error';
+import { captureFault } from '@/errors/capture-fault';
 import { resolveMediaUri } from '@/media/resolve-media-uri';
 import { useServices } from '@/services/services-context';
 import { selectIsOnline } from '@/store/connection-slice';
@@ -30,7 +30,7 @@ export function useMediaUri(key) {
       resolveMediaUri(services, key, { isOnline: selectIsOnline(store.getState()) })
         .then((resolvedUri) => ({ error: null, key, uri: resolvedUri }))
         .catch((resolveError) => {
-          reportError(services, resolveError, 'media');
+          captureFault(services, resolveError, 'media');
 
           return { error: resolveError, key, uri: null };
         })

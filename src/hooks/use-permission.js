@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { reportError } from '@/errors/report-error';
+import { captureFault } from '@/errors/capture-fault';
 import { useServices } from '@/services/services-context';
 import { subscribeToForeground } from '@/utils/subscribe-to-foreground';
 
@@ -18,7 +18,7 @@ export function usePermission(name) {
       }
     };
 
-    const startRefresh = () => refreshStatus().catch((error) => reportError(services, error, 'permissions'));
+    const startRefresh = () => refreshStatus().catch((error) => captureFault(services, error, 'permissions'));
 
     startRefresh();
     return subscribeToForeground(startRefresh);

@@ -4,7 +4,7 @@ import { useCallback, useState } from 'react';
 import { AppState } from 'react-native';
 import { useSelector, useStore } from 'react-redux';
 
-import { reportError } from '@/errors/report-error';
+import { captureFault } from '@/errors/capture-fault';
 import { useServices } from '@/services/services-context';
 import { selectNewestSentAt } from '@/store/messages-slice';
 import { markThreadRead, selectHasLoadedCursors } from '@/store/read-cursors-slice';
@@ -16,7 +16,7 @@ const HIDDEN_APP_STATES = ['background', 'inactive'];
 const removeThreadNotification = (services, patientId) =>
   services.localNotifications
     .cancelNotification(getNotificationId({ kind: 'newMessage', patientId }))
-    .catch((error) => reportError(services, error, 'notifications'));
+    .catch((error) => captureFault(services, error, 'notifications'));
 
 /**
  * Marks the thread read, and removes its notification, while isNewestShown, its screen is focused and the app is in

@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 
-import { reportError } from '@/errors/report-error';
+import { captureFault } from '@/errors/capture-fault';
 import { DOWNLOADS_DIRECTORY, getDownloadName } from '@/media/resolve-media-uri';
 import { observeStore } from '@/store/observe-store';
 import { selectPatient, selectPatients } from '@/store/patients-slice';
@@ -15,13 +15,13 @@ export function removeDownloadedFiles({ services, store }, keys) {
   for (const key of keys) {
     services.fileSystem
       .removeFile(getDownloadName(key))
-      .catch((error) => reportError(services, error, 'media-cleanup'));
+      .catch((error) => captureFault(services, error, 'media-cleanup'));
   }
 }
 
 /** Deletes downloads and cached images at sign-out, and cached images when the user loses access to a patient. */
 export function startMediaCleanup({ services, store }) {
-  const handleError = (error) => reportError(services, error, 'media-cleanup');
+  const handleError = (error) => captureFault(services, error, 'media-cleanup');
 
   // expo-image cannot evict a single key.
   const clearImageCache = () => Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]).catch(handleError);

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { reportError } from '@/errors/report-error';
+import { captureFault } from '@/errors/capture-fault';
 import { removeDownloadedFiles } from '@/media/media-cleanup';
 import { getDownloadName } from '@/media/resolve-media-uri';
 import { selectCanDownload, selectDownloadableExercises, selectPlanExercises } from '@/store/downloads-slice';
@@ -25,7 +25,7 @@ async function downloadPoster({ fileSystem, mediaStore }, key, signal) {
  * A poster that failed is tried again at launch, on reconnection and after each video download.
  */
 export function startPosterDownloads({ services, store }) {
-  const handleError = (error) => reportError(services, error, 'download');
+  const handleError = (error) => captureFault(services, error, 'download');
   let controller;
 
   const unsubscribe = observeStore(store, selectPosterState, ({ canDownload, keys }, previousState) => {

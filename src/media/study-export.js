@@ -1,5 +1,5 @@
 import { exportStudy } from '@/api/admin-api';
-import { reportError } from '@/errors/report-error';
+import { captureFault } from '@/errors/capture-fault';
 import { getLocalDate } from '@/utils/local-dates';
 
 const EXPORT_DIRECTORY = 'exports';
@@ -19,12 +19,12 @@ export async function downloadStudyExport(services, { onProgress, signal }) {
     return { fileName, patientCount, uri };
   } finally {
     // If this fails, the server's removeExpiredExports removes the file.
-    await mediaStore.remove(key).catch((error) => reportError(services, error, 'export'));
+    await mediaStore.remove(key).catch((error) => captureFault(services, error, 'export'));
   }
 }
 
 export function removeLocalExports(services) {
-  services.fileSystem.removeDirectory(EXPORT_DIRECTORY).catch((error) => reportError(services, error, 'export'));
+  services.fileSystem.removeDirectory(EXPORT_DIRECTORY).catch((error) => captureFault(services, error, 'export'));
 }
 
 /** A background task that removes an export left by an app that was closed on the export screen. */

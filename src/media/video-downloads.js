@@ -1,6 +1,6 @@
 import { parseMediaKey } from '@bendwell/domain/media';
 
-import { reportError } from '@/errors/report-error';
+import { captureFault } from '@/errors/capture-fault';
 import { removeDownloadedFiles } from '@/media/media-cleanup';
 import { getDownloadName } from '@/media/resolve-media-uri';
 import {
@@ -34,7 +34,7 @@ async function downloadVideo({ services, store }, key, signal) {
       store.dispatch(downloadCompleted({ key, size }));
     }
   } catch (error) {
-    reportError(services, error, 'download');
+    captureFault(services, error, 'download');
 
     if (!signal.aborted) {
       store.dispatch(downloadFailed({ error: { code: error.code, details: error.details }, key }));
@@ -93,7 +93,7 @@ export function startVideoDownloads(context) {
     observeStore(store, selectRunningDownloadKey, switchDownload),
   ];
 
-  removeMissingDownloads(context).catch((error) => reportError(services, error, 'download'));
+  removeMissingDownloads(context).catch((error) => captureFault(services, error, 'download'));
 
   return () => {
     unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());

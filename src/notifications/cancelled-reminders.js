@@ -1,6 +1,6 @@
 import { getNotificationId, MAX_CALL_REMINDER_COUNT } from '@bendwell/domain/notifications';
 
-import { reportError } from '@/errors/report-error';
+import { captureFault } from '@/errors/capture-fault';
 
 // A push can start the app's JavaScript with no store, so these ids have a storage key of their own.
 const STORAGE_KEY = 'bendwell:cancelledReminderIds';
@@ -32,5 +32,5 @@ export async function removeCancelledReminder(services, { data: { consultationId
 
   await storeCancelledReminderId(services.keyValueStorage, id)
     .finally(() => services.localNotifications.cancelNotification(id))
-    .catch((error) => reportError(services, error, 'cancelReminder'));
+    .catch((error) => captureFault(services, error, 'cancelReminder'));
 }

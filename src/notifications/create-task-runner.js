@@ -1,5 +1,5 @@
+import { captureFault } from '@/errors/capture-fault';
 import { isRefusal } from '@/errors/error-codes';
-import { reportError } from '@/errors/report-error';
 import { getBackOffDelay } from '@/sync/back-off';
 import { createTaskQueue } from '@/utils/create-task-queue';
 
@@ -20,7 +20,7 @@ export function createTaskRunner({ services, source }, task) {
     failureCount += 1;
 
     if (failureCount === 1) {
-      reportError(services, error, source);
+      captureFault(services, error, source);
     }
 
     if (!isStopped && !isRefusal(error)) {

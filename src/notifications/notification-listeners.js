@@ -1,6 +1,6 @@
 import { CHANNEL_IDS_BY_KIND } from '@bendwell/domain/notifications';
 
-import { reportError } from '@/errors/report-error';
+import { captureFault } from '@/errors/capture-fault';
 import { i18n } from '@/i18n';
 import { notificationPermissionChanged, notificationTapped } from '@/store/notifications-slice';
 import { subscribeToForeground } from '@/utils/subscribe-to-foreground';
@@ -12,7 +12,7 @@ const listChannels = () =>
 export function startNotificationListeners({ services, store }) {
   const { localNotifications, permissions, pushMessaging } = services;
   const tapSources = [localNotifications, pushMessaging];
-  const reportFault = (error) => reportError(services, error, 'notifications');
+  const reportFault = (error) => captureFault(services, error, 'notifications');
 
   const refreshPermission = () =>
     permissions

@@ -1,7 +1,7 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
 
 import { MESSAGE_PAGE_SIZE } from '@/api/messages-api';
-import { reportError } from '@/errors/report-error';
+import { captureFault } from '@/errors/capture-fault';
 import { outboxItemAcknowledged, outboxItemRemoved, selectOwnOutboxItems } from '@/store/outbox-slice';
 import { patientCachesRemoved } from '@/store/shared-actions';
 import { indexById } from '@/utils/index-by-id';
@@ -117,7 +117,7 @@ export const deleteUnsentMessage =
 
     // An attempt can have stored the file and then failed to write the message.
     if (mediaKey) {
-      services.mediaStore.remove(mediaKey).catch((error) => reportError(services, error, 'attachments'));
+      services.mediaStore.remove(mediaKey).catch((error) => captureFault(services, error, 'attachments'));
     }
 
     return true;

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { reportError } from '@/errors/report-error';
+import { captureFault } from '@/errors/capture-fault';
 import { getAttachmentName } from '@/media/attachment-files';
 import { observeStore } from '@/store/observe-store';
 
@@ -20,7 +20,7 @@ export function startAttachmentCleanup({ services, store }) {
   const removeFile = (mediaKey) =>
     services.fileSystem
       .removeFile(getAttachmentName(mediaKey))
-      .catch((error) => reportError(services, error, 'attachments'));
+      .catch((error) => captureFault(services, error, 'attachments'));
 
   return observeStore(store, selectUnsentMediaKeys, (mediaKeys, previousKeys = []) =>
     previousKeys.filter((mediaKey) => !mediaKeys.includes(mediaKey)).forEach(removeFile),

@@ -1,9 +1,9 @@
-import { reportError } from '@/errors/report-error';
+import { captureFault } from '@/errors/capture-fault';
 import { connectivityChanged, selectIsOnline } from '@/store/connection-slice';
 import { subscribeToForeground } from '@/utils/subscribe-to-foreground';
 
 export function reconnectListeners(services) {
-  services.firebase.reconnectListeners().catch((error) => reportError(services, error, 'reconnect'));
+  services.firebase.reconnectListeners().catch((error) => captureFault(services, error, 'reconnect'));
 }
 
 /** Records connectivity, and reopens the listeners' stream on reconnection and on return to the foreground. */

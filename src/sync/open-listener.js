@@ -1,4 +1,4 @@
-import { reportError } from '@/errors/report-error';
+import { captureFault } from '@/errors/capture-fault';
 import { subscriptionStopped, subscriptionSynced } from '@/store/connection-slice';
 import { recheckPatientAccess } from '@/store/session-thunks';
 import { getBackOffDelay } from '@/sync/back-off';
@@ -18,7 +18,7 @@ export function openListener({ services, store }, subscription) {
   }
 
   function handleError(error) {
-    const report = (cause) => reportError(services, cause, 'listener');
+    const report = (cause) => captureFault(services, cause, 'listener');
 
     failureCount += 1;
     retryTimer = setTimeout(subscribe, getBackOffDelay(INITIAL_DELAY_MS, failureCount));

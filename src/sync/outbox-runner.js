@@ -1,5 +1,5 @@
+import { captureFault } from '@/errors/capture-fault';
 import { isRefusal } from '@/errors/error-codes';
-import { reportError } from '@/errors/report-error';
 import { selectAuthUserId, selectIsOnline } from '@/store/connection-slice';
 import { observeStore } from '@/store/observe-store';
 import { outboxAttemptFailed, outboxItemAcknowledged, selectOwnOutboxItems } from '@/store/outbox-slice';
@@ -53,7 +53,7 @@ export function startOutboxRunner({ services, store }, sendersByKind) {
       scheduleRetry(item);
     }
 
-    reportError(services, error, 'outbox');
+    captureFault(services, error, 'outbox');
     store.dispatch(outboxAttemptFailed({ item, error: { code: error.code, details: error.details }, isFinal }));
   }
 

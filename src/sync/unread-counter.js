@@ -1,4 +1,4 @@
-import { reportError } from '@/errors/report-error';
+import { captureFault } from '@/errors/capture-fault';
 import { selectAuthUserId, selectIsOnline } from '@/store/connection-slice';
 import { refreshUnreadCounts, selectStaleUnreadRanges } from '@/store/unread-messages';
 import { getBackOffDelay } from '@/sync/back-off';
@@ -28,7 +28,7 @@ export function startUnreadCounter({ services, store }) {
       scheduleNextCheck(0);
     } catch (error) {
       failureCount += 1;
-      reportError(services, error, 'unread');
+      captureFault(services, error, 'unread');
       scheduleNextCheck(getBackOffDelay(INITIAL_RETRY_DELAY_MS, failureCount));
     }
   }

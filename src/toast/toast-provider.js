@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
-import { getErrorMessage } from '@/errors/get-error-message';
+import { describeError } from '@/errors/describe-error';
 import { makeStyles, RADII, SPACING } from '@/theme';
 
 const VISIBLE_MS = 5000;
@@ -22,7 +22,7 @@ export const useToast = () => useContext(ToastContext);
 export function useErrorToast() {
   const showToast = useToast();
 
-  return useCallback((error) => showToast(getErrorMessage(error), 'alert-circle'), [showToast]);
+  return useCallback((error) => showToast(describeError(error), 'alert-circle'), [showToast]);
 }
 
 export function ToastProvider({ children }) {

@@ -3,7 +3,7 @@ import glyphMap from '@react-native-vector-icons/material-design-icons/glyphmaps
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { getReasonKey } from '@/errors/get-error-message';
+import { getReasonKey } from '@/errors/describe-error';
 import { i18n } from '@/i18n';
 
 function parseFile(filePath) {

@@ -1,4 +1,4 @@
-import { getErrorMessage } from '@/errors/get-error-message';
+import { describeError } from '@/errors/describe-error';
 import { applyTimeout } from '@/utils/apply-timeout';
 import { containsSearchWords } from '@/utils/contains-search-words';
 import { getEndOfDate } from '@/utils/local-dates';
@@ -25,9 +25,9 @@ test("the end of a record's date follows the record's own offset", () => {
 test("a refusal's reason selects its text and values", () => {
   const details = { reason: 'plan.exerciseArchived', name: 'Lunges' };
 
-  expect(getErrorMessage({ code: 'functions/failed-precondition', details })).toMatch(/^Lunges has been archived/);
+  expect(describeError({ code: 'functions/failed-precondition', details })).toMatch(/^Lunges has been archived/);
 });
 
 test('a refusal with an unknown reason gets the general text', () => {
-  expect(getErrorMessage({ code: 'refused', details: { reason: 'plan.unknown' } })).toMatch(/did not accept this/);
+  expect(describeError({ code: 'refused', details: { reason: 'plan.unknown' } })).toMatch(/did not accept this/);
 });

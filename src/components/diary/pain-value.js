@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Row } from '@/components/layout';
 import { Text } from '@/components/text';
+import { TYPOGRAPHY } from '@/theme';
 
 const MIN_MODERATE_PAIN = 4;
 
@@ -11,19 +12,25 @@ export function PainValue({ pain }) {
   const { t } = useTranslation('diary');
   const color = isHighPain(pain) ? 'danger' : 'primary';
 
+  if (pain === null) {
+    return (
+      <Row style={{ minHeight: TYPOGRAPHY.metric.lineHeight }}>
+        <Text color="textSecondary">{t('pain.unanswered')}</Text>
+      </Row>
+    );
+  }
+
   return (
     <Row accessible align="baseline" gap="xs" wrap>
-      <Text color={pain === null ? 'textSecondary' : color} variant="metric">
-        {pain ?? '–'}
+      <Text color={color} variant="metric">
+        {pain}
       </Text>
       <Row basis="auto">
-        <Text color="textSecondary">{t(pain === null ? 'pain.unanswered' : 'pain.outOfTen')}</Text>
+        <Text color="textSecondary">{t('pain.outOfTen')}</Text>
       </Row>
-      {pain === null ? null : (
-        <Text color={color} variant="bodyBold">
-          {t(`pain.levels.${getPainLevel(pain)}`)}
-        </Text>
-      )}
+      <Text color={color} variant="bodyBold">
+        {t(`pain.levels.${getPainLevel(pain)}`)}
+      </Text>
     </Row>
   );
 }

@@ -6,8 +6,8 @@ import { Icon } from '@/components/icon';
 import { Column, Row } from '@/components/layout';
 import { MediaImage } from '@/components/media/media-image';
 import { Text } from '@/components/text';
+import { describeError } from '@/errors/describe-error';
 import { isRefusal } from '@/errors/error-codes';
-import { getErrorMessage } from '@/errors/get-error-message';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { makeStyles, RADII, SPACING, useColors } from '@/theme';
 
@@ -65,7 +65,7 @@ function VideoFailure({ source: { error, isOffline, retry } }) {
           {title}
         </Text>
         <Text align="center" color="onHeaderSecondary" variant="detail">
-          {isOffline ? t('player.offlineMessage') : getErrorMessage(error)}
+          {isOffline ? t('player.offlineMessage') : describeError(error)}
         </Text>
       </Column>
       <Button icon="refresh" size="small" title={t('actions.retry')} variant="inverse" onPress={retry} />

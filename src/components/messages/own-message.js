@@ -9,8 +9,8 @@ import { MessageContent } from '@/components/messages/message-content';
 import { ProgressBar } from '@/components/progress-bar';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
+import { describeError } from '@/errors/describe-error';
 import { isRefusal } from '@/errors/error-codes';
-import { getErrorMessage } from '@/errors/get-error-message';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { deleteUnsentMessage } from '@/store/messages-slice';
 import { outboxItemRetried } from '@/store/outbox-slice';
@@ -64,7 +64,7 @@ function FailedMessage({ message, onRetry }) {
       <StateLabel color="danger" icon="alert-circle" label={t('states.failed')} variant="chip" />
       {isRefusal(message.sendError) ? (
         <Text align="right" color="danger" style={styles.refusal} variant="metadata">
-          {getErrorMessage(message.sendError)}
+          {describeError(message.sendError)}
         </Text>
       ) : null}
     </Touchable>

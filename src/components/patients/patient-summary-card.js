@@ -49,7 +49,7 @@ export const PatientSummaryCard = memo(function PatientSummaryCard({ now, row })
           </Row>
           {row.unreadCount > 0 || isReadOnly(patient) ? null : <Icon color="textSecondary" name="chevron-right" />}
         </Row>
-        <Row align="flex-start" gap="xs" wrap>
+        <Row align="flex-start" gap="sm" wrap>
           <LabelledValue
             label={t(surgeryDayCount < 0 ? 'card.surgeryIn' : 'card.sinceSurgery')}
             value={t('card.days', { count: Math.abs(surgeryDayCount) })}
@@ -83,5 +83,5 @@ function LabelledValue({ label, value }) {
 const styles = StyleSheet.create({
   body: { gap: 10, paddingHorizontal: SPACING.md, paddingVertical: 14 },
   card: { overflow: 'hidden' },
-  value: { minWidth: '31%' },
+  value: { minWidth: '28%' },
 });

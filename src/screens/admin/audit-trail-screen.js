@@ -8,7 +8,7 @@ import { ErrorNotice } from '@/components/notice';
 import { Screen, ScreenList } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
 import { StatusPlaceholder } from '@/components/status-placeholder';
-import { getErrorMessage } from '@/errors/get-error-message';
+import { describeError } from '@/errors/describe-error';
 import { useAuditEvents } from '@/hooks/use-audit-events';
 
 /** Shows the whole study's events, or one patient's with the parameters { displayName, patientId }. */
@@ -22,7 +22,7 @@ export function AuditTrailScreen({ route }) {
     return (
       <Screen header={header}>
         {error ? (
-          <StatusPlaceholder icon="cloud-alert-outline" message={getErrorMessage(error)} title={t('audit.failedTitle')}>
+          <StatusPlaceholder icon="cloud-alert-outline" message={describeError(error)} title={t('audit.failedTitle')}>
             <Button icon="refresh" title={t('actions.retry')} onPress={loadNextPage} />
           </StatusPlaceholder>
         ) : (

@@ -105,7 +105,6 @@ export function ParticipantsScreen({ navigation }) {
           />
         }
         data={patients}
-
         renderRow={renderPatient}
       />
     </Screen>

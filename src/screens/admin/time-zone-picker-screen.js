@@ -54,7 +54,6 @@ export function TimeZonePickerScreen({ navigation, route }) {
           />
         }
         data={timeZones}
-
         keyExtractor={(timeZone) => timeZone}
         renderRow={renderTimeZone}
       />

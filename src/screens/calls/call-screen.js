@@ -8,7 +8,7 @@ import { PermissionNotice } from '@/components/permission-notice';
 import { Screen, ScreenScrollView } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
 import { StatusPlaceholder } from '@/components/status-placeholder';
-import { getErrorMessage } from '@/errors/get-error-message';
+import { describeError } from '@/errors/describe-error';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useCall } from '@/hooks/use-call';
 import { useOpenConsultation } from '@/hooks/use-open-consultation';
@@ -68,11 +68,7 @@ function OpenCall({ call, patient, onEnd }) {
 
   if (callState.status === 'failed') {
     return (
-      <CallMessage
-        icon="video-off-outline"
-        message={getErrorMessage(callState.error)}
-        title={t('call.statuses.failed')}
-      >
+      <CallMessage icon="video-off-outline" message={describeError(callState.error)} title={t('call.statuses.failed')}>
         <Button icon="refresh" title={t('call.retry')} onPress={joinCall} />
       </CallMessage>
     );

@@ -23,10 +23,10 @@ export function HelpScreen() {
   return (
     <Screen header={<ScreenHeader title={t('title')} />}>
       <SymptomCard icon="ambulance" section="emergency" tone="danger">
-        <PhoneButton phoneNumber={emergencyPhone} variant="danger" />
+        <PhoneButton phoneNumber={emergencyPhone} variant="emergency" />
       </SymptomCard>
       <SymptomCard icon="phone-outline" section="sameDay" tone="accent">
-        <PhoneButton phoneNumber={careTeamPhone} variant="primary" />
+        <PhoneButton phoneNumber={careTeamPhone} variant="tonal" />
       </SymptomCard>
       <SymptomCard icon="check-circle-outline" section="expected" tone="success" />
       <Notice

@@ -21,7 +21,7 @@ function getGeneralKey(error) {
 }
 
 /** Returns the text that a user reads for an error, or for its stored { code, details }. */
-export function getErrorMessage(error) {
+export function describeError(error) {
   const reasonKeys = error.details?.reason ? [getReasonKey(error.details.reason)] : [];
 
   return i18n.t([...reasonKeys, getGeneralKey(error)], { ...error.details });

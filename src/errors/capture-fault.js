@@ -4,7 +4,7 @@ const isExpected = (error) =>
   isNetworkError(error) || isRefusal(error) || error.code === 'cancelled' || String(error.code).startsWith('auth/');
 
 /** Sends a fault to the crash reporter. A lost connection, a refusal and a failed sign-in are not faults. */
-export function reportError({ crashReporter }, error, source) {
+export function captureFault({ crashReporter }, error, source) {
   if (!isExpected(error)) {
     crashReporter.captureError(error, { source });
   }
