@@ -1,3 +1,4 @@
+import { mapFields } from '@bendwell/domain/documents';
 import { MINUTE_MS } from '@bendwell/domain/time';
 
 import { createDeltaFilters } from '@/api/delta-filters';
@@ -17,11 +18,8 @@ export const createRecordsQuery = ({ patientId, collectionName, syncCursor }) =>
 function correctClockSkew(fields, { phoneTime, serverTime }) {
   const skewMs = Math.max(0, phoneTime - serverTime);
   const isAhead = (name, value) => name.endsWith('At') && value > serverTime + CLOCK_TOLERANCE_MS;
-  const correctedFields = Object.fromEntries(
-    Object.entries(fields).map(([name, value]) => [
-      name,
-      isAhead(name, value) ? Math.min(value - skewMs, serverTime) : value,
-    ]),
+  const correctedFields = mapFields(fields, (name, value) =>
+    isAhead(name, value) ? Math.min(value - skewMs, serverTime) : value,
   );
 
   return { ...correctedFields, updatedAt: Math.max(correctedFields.createdAt, correctedFields.updatedAt) };

@@ -5,13 +5,14 @@ import { IconButton } from '@/components/icon-button';
 import { Row } from '@/components/layout';
 import { Text } from '@/components/text';
 import { makeStyles, RADII } from '@/theme';
+import { clampToRange } from '@/utils/clamp-to-range';
 
 export function Stepper({ formatValue = String, label, range, step = 1, value, onChange }) {
   const { t } = useTranslation();
   const styles = useStyles();
 
   function changeBy(difference) {
-    const nextValue = Math.min(Math.max(value + difference, range.min), range.max);
+    const nextValue = clampToRange(value + difference, range);
 
     onChange(nextValue);
     AccessibilityInfo.announceForAccessibility(formatValue(nextValue));

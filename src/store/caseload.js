@@ -3,6 +3,7 @@ import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import { selectPatients, selectSummariesById } from '@/store/patients-slice';
 import { selectUnreadCountsByPatientId } from '@/store/unread-messages';
+import { compareByName } from '@/utils/names';
 
 // A patient and their summary arrive on separate listeners.
 const EMPTY_SUMMARY = {
@@ -20,8 +21,6 @@ const PRIORITY_PREDICATES = [
   (row) => row.needsPlan,
   (row) => !isReadOnly(row.patient),
 ];
-
-const nameCollator = new Intl.Collator();
 
 export function createCaseloadRow(patient, summary = EMPTY_SUMMARY, unreadCount = 0) {
   const isActive = !isReadOnly(patient);
@@ -47,7 +46,7 @@ function compareByPriority(first, second) {
   const decidingPredicate = PRIORITY_PREDICATES.find((predicate) => predicate(first) !== predicate(second));
 
   if (!decidingPredicate) {
-    return nameCollator.compare(first.patient.displayName, second.patient.displayName);
+    return compareByName(first.patient, second.patient);
   }
 
   return decidingPredicate(first) ? -1 : 1;

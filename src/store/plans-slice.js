@@ -1,8 +1,10 @@
+import { compareNewestVersionFirst } from '@bendwell/domain/plans';
+
 import { createRecordsSlice } from '@/store/create-records-slice';
 
 export const planRecords = createRecordsSlice({
   name: 'plans',
-  compareRecords: (first, second) => second.version - first.version,
+  compareRecords: compareNewestVersionFirst,
 });
 
 /** selectPlans lists the newest version first. */

@@ -2,12 +2,9 @@ import { createSelector, createSlice } from '@reduxjs/toolkit';
 
 import { userReceived } from '@/store/session-slice';
 import { indexById } from '@/utils/index-by-id';
+import { compareByName } from '@/utils/names';
 
 const INITIAL_STATE = { patientsById: {}, usersById: {}, hasLoadedPatients: false, hasLoadedUsers: false };
-
-const nameCollator = new Intl.Collator();
-
-const compareByName = (first, second) => nameCollator.compare(first.displayName, second.displayName);
 
 /** Every patient and account in the study, which only an admin can read. */
 export const rosterSlice = createSlice({

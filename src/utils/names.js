@@ -1,3 +1,5 @@
+const nameCollator = new Intl.Collator();
+
 const splitName = (displayName) => displayName.trim().split(/\s+/);
 
 export const getFirstName = (displayName) => splitName(displayName)[0];
@@ -7,3 +9,5 @@ export function getInitials(displayName) {
 
   return [firstWord, ...otherWords.slice(-1)].map(([letter]) => letter.toUpperCase()).join('');
 }
+
+export const compareByName = (first, second) => nameCollator.compare(first.displayName, second.displayName);

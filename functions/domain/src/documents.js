@@ -1,7 +1,7 @@
 // Code holds instants as epoch milliseconds, and Firestore holds them as timestamps.
 // The name of every instant field ends in "At", and instant fields are at the top level of a document.
 
-const mapFields = (fields, convertValue) =>
+export const mapFields = (fields, convertValue) =>
   Object.fromEntries(Object.entries(fields).map(([name, value]) => [name, convertValue(name, value)]));
 
 export const encodeValue = (fieldName, value) =>

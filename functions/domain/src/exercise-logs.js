@@ -1,4 +1,4 @@
-import { findPlanActiveAt, getDailySetCount, PRESCRIPTION_RANGES } from './plans.js';
+import { compareNewestVersionFirst, findPlanActiveAt, getDailySetCount, PRESCRIPTION_RANGES } from './plans.js';
 
 export const MAX_SETS_DONE = PRESCRIPTION_RANGES.sets.max * PRESCRIPTION_RANGES.timesPerDay.max;
 export const EMPTY_EXERCISE_LOG = { doneItemIds: [], setsDoneByItemId: {} };
@@ -39,7 +39,7 @@ export function setSetsDone(log, item, setsDone) {
 /** Returns the items of the plan active at `dayEndAt`, then each item of another version that has sets in `log`. */
 export function getItemsForDay({ plans, log, dayEndAt }) {
   const activeItems = findPlanActiveAt(plans, dayEndAt)?.items ?? [];
-  const allItems = [...plans].sort((first, second) => second.version - first.version).flatMap((plan) => plan.items);
+  const allItems = [...plans].sort(compareNewestVersionFirst).flatMap((plan) => plan.items);
   const removedItems = Object.keys(log.setsDoneByItemId)
     .filter((itemId) => !activeItems.some((item) => item.id === itemId))
     .flatMap((itemId) => allItems.find((item) => item.id === itemId) ?? []);

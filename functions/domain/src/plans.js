@@ -37,11 +37,13 @@ export const savePlanSchema = planContentSchema.extend({
   baseVersion: z.int().min(0),
 });
 
+export const compareNewestVersionFirst = (first, second) => second.version - first.version;
+
 /** Returns the newest version created by `instant`, or null. */
 export function findPlanActiveAt(plans, instant) {
   const earlierPlans = plans.filter((plan) => plan.createdAt <= instant);
 
-  return earlierPlans.sort((first, second) => second.version - first.version)[0] ?? null;
+  return earlierPlans.sort(compareNewestVersionFirst)[0] ?? null;
 }
 
 export const getDailySetCount = (item) => item.sets * item.timesPerDay;

@@ -1,10 +1,10 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { ProgressBar } from '@/components/progress-bar';
 import { StatusPlaceholder } from '@/components/status-placeholder';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useScreenAwake } from '@/hooks/use-screen-awake';
 import { useColors } from '@/theme';
 
 /** downloadProgress is 0 to 1, or null while the server builds the zip, which reports no progress. */
@@ -16,7 +16,7 @@ export function ExportProgress({ downloadProgress }) {
 
   useAnnouncement(title);
   // A locked phone suspends the request.
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useScreenAwake();
 
   return isBuilding ? (
     <StatusPlaceholder icon="database-export-outline" message={t('export.buildingMessage')} title={title}>

@@ -1,5 +1,4 @@
 import { canRoleTransition } from '@bendwell/domain/consultations';
-import { useKeepAwake } from 'expo-keep-awake';
 import { useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
@@ -10,6 +9,7 @@ import { LeaveCallDialog } from '@/components/calls/leave-call-dialog';
 import { ParticipantGrid } from '@/components/calls/participant-grid';
 import { Column } from '@/components/layout';
 import { useAndroidBack } from '@/hooks/use-android-back';
+import { useScreenAwake } from '@/hooks/use-screen-awake';
 import { selectUser } from '@/store/session-slice';
 import { useColors } from '@/theme';
 import { getMember } from '@/utils/format-consultation';
@@ -34,8 +34,7 @@ export function OngoingCall({ call, callState, isOnline, patient, onEnd, onLeave
 
   const openDialog = () => setIsDialogOpen(true);
 
-  // Android rejects the deactivation when the activity has already been destroyed.
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useScreenAwake();
   useAndroidBack(openDialog);
 
   return (

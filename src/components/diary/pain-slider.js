@@ -10,6 +10,7 @@ import { Column, Row } from '@/components/layout';
 import { Text } from '@/components/text';
 import { FieldError } from '@/forms/form-field';
 import { makeStyles, RADII } from '@/theme';
+import { clampToRange } from '@/utils/clamp-to-range';
 
 const THUMB_SIZE = 32;
 const PAIN_VALUES = Array.from({ length: PAIN_RANGE.max + 1 }, (_, pain) => pain);
@@ -21,7 +22,7 @@ export function PainSlider({ control }) {
   const pain = field.value;
 
   function changePainBy(difference) {
-    const nextPain = Math.min(Math.max((pain ?? PAIN_RANGE.min) + difference, PAIN_RANGE.min), PAIN_RANGE.max);
+    const nextPain = clampToRange((pain ?? PAIN_RANGE.min) + difference, PAIN_RANGE);
 
     field.onChange(nextPain);
     AccessibilityInfo.announceForAccessibility(t('pain.spokenValue', { value: nextPain }));

@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,6 +12,7 @@ import { Screen, ScreenScrollView } from '@/components/screen';
 import { READY_SEC } from '@/exercises/guided-timing';
 import { useGuidedExercise } from '@/hooks/use-guided-exercise';
 import { useIsNarrow } from '@/hooks/use-is-narrow';
+import { useScreenAwake } from '@/hooks/use-screen-awake';
 import { makeStyles } from '@/theme';
 
 /** Shows and counts the first of session.queuedItems. */
@@ -50,7 +50,7 @@ export function GuidedExercise({ session, startPosition, onFinish, onSkip }) {
 }
 
 function KeepAwake() {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useScreenAwake();
 
   return null;
 }

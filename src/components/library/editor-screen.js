@@ -1,5 +1,4 @@
 import { parseMediaKey } from '@bendwell/domain/media';
-import { useKeepAwake } from 'expo-keep-awake';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
@@ -12,6 +11,7 @@ import { ScreenHeader } from '@/components/screen-header';
 import { Text } from '@/components/text';
 import { FieldError } from '@/forms/form-field';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useScreenAwake } from '@/hooks/use-screen-awake';
 
 /** The frame of the exercise and resource editors. libraryForm comes from useLibraryForm. */
 export function EditorScreen({ children, libraryForm }) {
@@ -38,7 +38,7 @@ function UploadProgress({ upload: { key, progress }, onCancel }) {
   const label = t(`upload.running.${parseMediaKey(key).kind}`);
 
   useAnnouncement(label);
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useScreenAwake();
 
   return (
     <Column gap="xs">

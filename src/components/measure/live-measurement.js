@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useKeepAwake } from 'expo-keep-awake';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -18,6 +17,7 @@ import { useAndroidBack } from '@/hooks/use-android-back';
 import { useAttempt } from '@/hooks/use-attempt';
 import { useDoublePress } from '@/hooks/use-double-press';
 import { useIsNarrow } from '@/hooks/use-is-narrow';
+import { useScreenAwake } from '@/hooks/use-screen-awake';
 import { selectGoalDeg } from '@/store/rom-slice';
 
 /** Runs one attempt for as long as it is mounted. */
@@ -31,8 +31,7 @@ export function LiveMeasurement({ patient, selection, onCancel, onFinish }) {
   const closeProps = useDoublePress(t('live.tapAgain'), navigation.goBack);
   const restartProps = useDoublePress(t('live.tapAgain'), onCancel);
 
-  // Deactivation rejects when Android has already destroyed the activity.
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useScreenAwake();
   useAndroidBack(onCancel);
 
   const header = (

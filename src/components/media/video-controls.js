@@ -6,6 +6,7 @@ import { IconButton } from '@/components/icon-button';
 import { Row } from '@/components/layout';
 import { Text } from '@/components/text';
 import { makeStyles, SPACING, useColors } from '@/theme';
+import { clampToRange } from '@/utils/clamp-to-range';
 import { formatDuration } from '@/utils/format-duration';
 
 const SEEK_STEP_COUNT = 6;
@@ -46,7 +47,7 @@ export function VideoControls({ durationSec, isPaused, positionSec, onFullScreen
         value={dragStartSec ?? positionSec}
         valueText={formatDuration(positionSec)}
         onAdjust={(direction) =>
-          onSeek(Math.min(Math.max(positionSec + (direction * durationSec) / SEEK_STEP_COUNT, 0), durationSec))
+          onSeek(clampToRange(positionSec + (direction * durationSec) / SEEK_STEP_COUNT, { min: 0, max: durationSec }))
         }
         onSlidingComplete={finishDrag}
         onSlidingStart={() => setDragStartSec(positionSec)}

@@ -1,4 +1,3 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +6,7 @@ import { Column } from '@/components/layout';
 import { RecordingMeter } from '@/components/messages/recording-meter';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
+import { useScreenAwake } from '@/hooks/use-screen-awake';
 import { useVoiceRecording } from '@/hooks/use-voice-recording';
 
 /** Records while it is open. Dismissing it keeps the recording, so that a stray tap loses nothing. */
@@ -16,7 +16,7 @@ export function RecorderSheet({ onClose, onError, onRecorded }) {
   const onProgress = (progress) => meterRef.current?.showProgress(progress);
   const { cancelRecording } = useVoiceRecording({ onClose, onError, onProgress, onRecorded });
 
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useScreenAwake();
 
   return (
     <Sheet title={t('recorder.title')} onDismiss={onClose}>

@@ -12,8 +12,7 @@ import { StatusPlaceholder } from '@/components/status-placeholder';
 import { ROUTES } from '@/navigation/routes';
 import { selectPatients } from '@/store/patients-slice';
 import { containsSearchWords } from '@/utils/contains-search-words';
-
-const nameCollator = new Intl.Collator();
+import { compareByName } from '@/utils/names';
 
 export function PatientPickerScreen({ navigation }) {
   const { t } = useTranslation('calls');
@@ -22,7 +21,7 @@ export function PatientPickerScreen({ navigation }) {
     .filter(
       (patient) => !isReadOnly(patient) && containsSearchWords([patient.displayName, patient.studyId], searchText),
     )
-    .sort((first, second) => nameCollator.compare(first.displayName, second.displayName));
+    .sort(compareByName);
 
   const renderPatient = (patient) => (
     <ListRow

@@ -1,0 +1,1 @@
+export const clampToRange = (value, { min, max }) => Math.min(Math.max(value, min), max);
