@@ -1,6 +1,6 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
 
-import { outboxItemAcknowledged, selectOwnOutboxItems } from '@/store/outbox-slice';
+import { createQueuedItemsSelector, outboxItemAcknowledged } from '@/store/outbox-slice';
 import { patientCachesRemoved } from '@/store/shared-actions';
 
 const NO_RECORDS = {};
@@ -71,14 +71,9 @@ export function createRecordsSlice({ name, compareRecords }) {
   const selectRecordsById = createSelector(
     [
       (state, patientId) => state[name].byPatientId[patientId]?.recordsById ?? NO_RECORDS,
-      (state) => selectOwnOutboxItems(state),
-      (state, patientId) => patientId,
+      createQueuedItemsSelector(name),
     ],
-    (storedRecordsById, outboxItems, patientId) =>
-      mergeUnsentItems(
-        storedRecordsById,
-        outboxItems.filter((item) => item.kind === name && item.patientId === patientId),
-      ),
+    mergeUnsentItems,
   );
 
   return {

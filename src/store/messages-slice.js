@@ -2,7 +2,12 @@ import { createSelector, createSlice } from '@reduxjs/toolkit';
 
 import { MESSAGE_PAGE_SIZE } from '@/api/messages-api';
 import { captureFault } from '@/errors/capture-fault';
-import { outboxItemAcknowledged, outboxItemRemoved, selectOwnOutboxItems } from '@/store/outbox-slice';
+import {
+  createQueuedItemsSelector,
+  outboxItemAcknowledged,
+  outboxItemRemoved,
+  selectOwnOutboxItems,
+} from '@/store/outbox-slice';
 import { patientCachesRemoved } from '@/store/shared-actions';
 import { indexById } from '@/utils/index-by-id';
 
@@ -72,10 +77,7 @@ const { newestPageReceived } = messagesSlice.actions;
 export const { threadCursorsReceived } = messagesSlice.actions;
 export const { selectNewestSentAt, selectThread, selectThreadsByPatientId } = messagesSlice.selectors;
 
-const selectQueuedItems = createSelector(
-  [(state) => selectOwnOutboxItems(state), (state, patientId) => patientId],
-  (items, patientId) => items.filter((item) => item.kind === 'messages' && item.patientId === patientId),
-);
+const selectQueuedItems = createQueuedItemsSelector('messages');
 
 const createUnsentMessage = ({ error, fields, id, key, ownerId, status }) => ({
   ...fields,

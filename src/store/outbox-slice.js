@@ -1,4 +1,5 @@
 import { createSelector, createSlice, nanoid } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 
 import { selectUserId } from '@/store/session-slice';
 
@@ -59,3 +60,11 @@ export const selectOwnOutboxItems = createSelector(
   [(state) => state.outbox.itemsByKey, selectUserId],
   (itemsByKey, userId) => Object.values(itemsByKey).filter((item) => item.ownerId === userId),
 );
+
+/** Returns a selector of the user's items of `kind` for a patient. Its result is stable while other items change. */
+export const createQueuedItemsSelector = (kind) =>
+  createSelector(
+    [(state) => selectOwnOutboxItems(state), (state, patientId) => patientId],
+    (items, patientId) => items.filter((item) => item.kind === kind && item.patientId === patientId),
+    { memoizeOptions: { resultEqualityCheck: shallowEqual } },
+  );

@@ -36,13 +36,18 @@ export function setSetsDone(log, item, setsDone) {
   return replaceItem(log, item, { isDone, setsDone: Math.min(setsDone, MAX_SETS_DONE) });
 }
 
+const findNewestItem = (plans, itemId) =>
+  [...plans]
+    .sort(compareNewestVersionFirst)
+    .flatMap((plan) => plan.items)
+    .find((item) => item.id === itemId);
+
 /** Returns the items of the plan active at `dayEndAt`, then each item of another version that has sets in `log`. */
 export function getItemsForDay({ plans, log, dayEndAt }) {
   const activeItems = findPlanActiveAt(plans, dayEndAt)?.items ?? [];
-  const allItems = [...plans].sort(compareNewestVersionFirst).flatMap((plan) => plan.items);
   const removedItems = Object.keys(log.setsDoneByItemId)
     .filter((itemId) => !activeItems.some((item) => item.id === itemId))
-    .flatMap((itemId) => allItems.find((item) => item.id === itemId) ?? []);
+    .flatMap((itemId) => findNewestItem(plans, itemId) ?? []);
 
   return [...activeItems, ...removedItems];
 }

@@ -2,6 +2,7 @@ import { HOUR_MS, MINUTE_MS } from '@bendwell/domain/time';
 
 import { diaryRecords, saveDiaryEntry, selectDiaryEntries, selectDiaryEntry } from '@/store/diary-slice';
 import { outboxItemRetried, selectOwnOutboxItems } from '@/store/outbox-slice';
+import { markThreadRead } from '@/store/read-cursors-slice';
 
 import { buildDiaryEntry, NOW, PATIENT_ID, PATIENT_PATH, TODAY } from '../../support/sample-study';
 import { advanceTime, holdNextCall, startStore, stopStores } from '../../support/start-store';
@@ -178,6 +179,18 @@ describe('concurrent edits', () => {
 
     expect(getEntry().syncState).toBe('synced');
   });
+});
+
+test('queueing an item of another kind does not rebuild the diary', async () => {
+  const { savePain, store } = await startPatient();
+
+  await savePain(6);
+
+  const entries = selectDiaryEntries(store.getState(), PATIENT_ID);
+
+  store.dispatch(markThreadRead(PATIENT_ID, NOW));
+
+  expect(selectDiaryEntries(store.getState(), PATIENT_ID)).toBe(entries);
 });
 
 describe('accounts', () => {
